@@ -1,0 +1,20 @@
+// Fails when an exported phone bundle contains a module from dev/, test/ or e2e/.
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+
+const OUTPUT_DIRECTORY = 'dist';
+const { fileMetadata } = JSON.parse(await readFile(`${OUTPUT_DIRECTORY}/metadata.json`));
+
+for (const platform of ['ios', 'android']) {
+  const { sources } = JSON.parse(
+    await readFile(`${OUTPUT_DIRECTORY}/${fileMetadata[platform].bundle}.map`),
+  );
+  const healthStorePath = `/src/adapters/healthStore/platformStore.${platform}.js`;
+
+  assert.ok(sources.includes(healthStorePath), `The ${platform} bundle lacks ${healthStorePath}`);
+  assert.deepEqual(
+    sources.filter((source) => /^\/(dev|test|e2e)\//.test(source)),
+    [],
+  );
+  console.log(`${platform}: ${sources.length} modules, none from dev/`);
+}
