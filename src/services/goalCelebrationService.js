@@ -1,0 +1,33 @@
+// Queues the goal celebration once per date.
+import { readDocument, writeDocument } from '../storage/documentRepository';
+
+const CELEBRATED_DATE_DOCUMENT = 'goalCelebrationDate';
+
+export function createGoalCelebrationService({ database, runLogged, activity, celebrations }) {
+  let celebratedDate = '';
+
+  function celebrateMetGoal() {
+    const { summary, progress } = activity.todayStore.getState();
+    if (!summary.goalMet || summary.date <= celebratedDate) return;
+    celebratedDate = summary.date;
+    celebrations.enqueueCelebration({
+      type: 'goal',
+      stepGoal: summary.stepGoal,
+      streak: progress.currentStreak,
+    });
+    runLogged('Storing goalCelebrationDate', () =>
+      writeDocument(database, CELEBRATED_DATE_DOCUMENT, celebratedDate),
+    );
+  }
+
+  return {
+    async load() {
+      celebratedDate = (await readDocument(database, CELEBRATED_DATE_DOCUMENT)) ?? '';
+    },
+
+    start() {
+      celebrateMetGoal();
+      return [activity.todayStore.subscribe(celebrateMetGoal)];
+    },
+  };
+}
