@@ -1,0 +1,34 @@
+// The app. index.js passes native `adapters`; the preview and the tests pass fakes.
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import CelebrationHost from './src/components/celebrations/CelebrationHost';
+import DirectionRoot from './src/components/common/DirectionRoot';
+import ErrorBoundary from './src/components/common/ErrorBoundary';
+import FatalError from './src/components/common/FatalError';
+import ToastProvider from './src/components/common/ToastProvider';
+import AppProviders from './src/context/AppProviders';
+import { useStartup } from './src/hooks/useStartup';
+import RootNavigator from './src/navigation/RootNavigator';
+
+export default function App({ adapters }) {
+  const { isSettled, services, retryStartup } = useStartup(adapters);
+  if (!isSettled) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {services ? (
+        <AppProviders services={services}>
+          <DirectionRoot>
+            <ErrorBoundary logger={adapters.logger}>
+              <ToastProvider>
+                <RootNavigator />
+                <CelebrationHost />
+              </ToastProvider>
+            </ErrorBoundary>
+          </DirectionRoot>
+        </AppProviders>
+      ) : (
+        <FatalError kind="startupError" onRetry={retryStartup} />
+      )}
+    </SafeAreaProvider>
+  );
+}

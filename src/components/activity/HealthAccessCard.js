@@ -1,0 +1,67 @@
+// The locked state: why steps cannot be read and the action that fixes it.
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { useActivityStatus } from '../../hooks/useActivity';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import MiniRing from '../charts/MiniRing';
+import { AppText, Button, Card, Icon, InstructionList } from '../common';
+
+const INSTRUCTION_NUMBERS = [1, 2, 3];
+
+export default function HealthAccessCard({ testID }) {
+  const { t } = useLocale();
+  const { activity, adapters } = useServices();
+  const storeName = useHealthStoreName();
+  const accessState = useActivityStatus((status) => status.accessState);
+  const { provider, openSettings, openProviderListing } = adapters.healthStore;
+  const grantAccess = useAction(
+    {
+      notRequested: activity.requestHealthAccess,
+      denied: openSettings,
+      providerMissing: openProviderListing,
+    }[accessState],
+  );
+  const refresh = useAction(activity.refreshActivity);
+
+  return (
+    <Card latticeColor="accent" testID={testID}>
+      <View style={styles.explanation}>
+        <MiniRing size={152} strokeWidth={12} progress={0}>
+          <MiniRing size={118} strokeWidth={9} progress={0}>
+            <Icon name="lock-closed" size={36} color="accent" />
+          </MiniRing>
+        </MiniRing>
+        <AppText variant="heading" role="heading" align="center">
+          {t(`healthAccess.${accessState}.title`, { storeName })}
+        </AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {t(`healthAccess.${accessState}.message`, { storeName })}
+        </AppText>
+      </View>
+      {accessState === 'denied' && (
+        <InstructionList
+          instructions={INSTRUCTION_NUMBERS.map((number) =>
+            t(`healthAccess.instructions.${provider}.${number}`),
+          )}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button label={t(`healthAccess.${accessState}.action`)} onPress={grantAccess.run} />
+        <Button
+          variant="text"
+          label={t('common.retry')}
+          isLoading={refresh.isPending}
+          onPress={refresh.run}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  actions: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+});

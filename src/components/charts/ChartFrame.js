@@ -1,0 +1,123 @@
+// The axes, grid and reference line that all charts share. A horizontal `position` runs from 0 at
+// the start edge to 1 at the end edge, so time mirrors in Arabic while text does not.
+import { scaleLinear } from 'd3-scale';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { spacing, typography } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { AppText } from '../common';
+
+const TICK_COUNT = 3;
+const LABEL_HEIGHT = typography.label.lineHeight;
+const VALUE_AXIS_WIDTH = 44;
+const TIME_LABEL_WIDTH = 72;
+
+function AxisLabel(textProps) {
+  return (
+    <AppText
+      variant="label"
+      weight="regular"
+      color="onSurfaceVariant"
+      isFixedSize
+      numberOfLines={1}
+      {...textProps}
+    />
+  );
+}
+
+// Labels at the two edges stay inside the plot; the others are centred on their position.
+function getTimeLabelLayout(position, plotWidth) {
+  if (position === 0) return { start: 0, align: 'start' };
+  if (position === 1) return { start: plotWidth - TIME_LABEL_WIDTH, align: 'end' };
+  return { start: position * plotWidth - TIME_LABEL_WIDTH / 2, align: 'center' };
+}
+
+/**
+ * - domain: [min, max], widened to round values.
+ * - timeLabels: [{ position, label }].
+ * - summary: what a screen reader says for the drawing.
+ * - renderPlot({ scaleX, scaleY, width }): returns SVG elements; scaleX takes a position.
+ * - children: views laid over the plot, for touch handling.
+ */
+export default function ChartFrame({
+  height = 160,
+  domain,
+  referenceValue,
+  formatTick,
+  timeLabels,
+  summary,
+  renderPlot,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { isRtl, formatNumber } = useLocale();
+  const [{ width }, handleLayout] = useLayoutSize({ width: 200 });
+
+  const scaleX = scaleLinear([0, 1], isRtl ? [width, 0] : [0, width]);
+  const scaleY = scaleLinear(domain, [height - LABEL_HEIGHT / 2, LABEL_HEIGHT / 2]).nice(
+    TICK_COUNT,
+  );
+  const ticks = scaleY.ticks(TICK_COUNT);
+
+  return (
+    <View style={styles.frame}>
+      <View aria-hidden style={styles.valueAxis}>
+        {ticks.map((tick) => (
+          <AxisLabel
+            key={tick}
+            style={[styles.valueLabel, { top: scaleY(tick) - LABEL_HEIGHT / 2 }]}
+          >
+            {(formatTick ?? formatNumber)(tick)}
+          </AxisLabel>
+        ))}
+      </View>
+      <View style={styles.plot} onLayout={handleLayout}>
+        <View accessible role="img" aria-label={summary}>
+          <Svg width={width} height={height}>
+            {ticks.map((tick) => (
+              <Line
+                key={tick}
+                x2={width}
+                y1={scaleY(tick)}
+                y2={scaleY(tick)}
+                stroke={colors.outline}
+              />
+            ))}
+            {referenceValue !== undefined && (
+              <Line
+                x2={width}
+                y1={scaleY(referenceValue)}
+                y2={scaleY(referenceValue)}
+                stroke={colors.onSurfaceVariant}
+                strokeDasharray={[4, 4]}
+              />
+            )}
+            {renderPlot({ scaleX, scaleY, width })}
+          </Svg>
+        </View>
+        <View aria-hidden style={styles.timeAxis}>
+          {timeLabels.map(({ position, label }) => {
+            const { start, align } = getTimeLabelLayout(position, width);
+            return (
+              <View key={position} style={[styles.timeLabel, { start }]}>
+                <AxisLabel align={align}>{label}</AxisLabel>
+              </View>
+            );
+          })}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row' },
+  valueAxis: { width: VALUE_AXIS_WIDTH },
+  valueLabel: { position: 'absolute', width: VALUE_AXIS_WIDTH },
+  plot: { flex: 1 },
+  timeAxis: { height: LABEL_HEIGHT, marginTop: -spacing.xxs },
+  timeLabel: { position: 'absolute', width: TIME_LABEL_WIDTH },
+});

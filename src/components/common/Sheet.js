@@ -1,0 +1,97 @@
+// A bottom sheet sized to its content, with a pinned `footer`. Mount it to show it. While
+// `isDirty`, closing asks first.
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useStyles } from '../../context/ThemeContext';
+import AppText from './AppText';
+import DiscardDialog from './DiscardDialog';
+import IconButton from './IconButton';
+import ModalLayer from './ModalLayer';
+import Row from './Row';
+
+// footerComponent must keep its identity across renders, so its content arrives by context.
+const FooterContext = createContext(null);
+
+function SheetFooter(footerProps) {
+  return <BottomSheetFooter {...footerProps}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
+export default function Sheet({ title, subtitle, footer, isDirty = false, onClose, children }) {
+  const styles = useStyles(createStyles);
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = isDirty ? () => setIsConfirmingClose(true) : onClose;
+
+  const footerView = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <ModalLayer label={title} onClose={requestClose}>
+      <FooterContext value={footerView}>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose={!isDirty}
+          topInset={insets.top + spacing.lg}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          footerComponent={SheetFooter}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: footerHeight }]}>
+              <Row>
+                <View style={styles.titles}>
+                  <AppText variant="heading" role="heading">
+                    {title}
+                  </AppText>
+                  {subtitle && <AppText color="onSurfaceVariant">{subtitle}</AppText>}
+                </View>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={requestClose}
+                  testID="sheet-close"
+                />
+              </Row>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContext>
+      {isConfirmingClose && (
+        <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirmingClose(false)} />
+      )}
+    </ModalLayer>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    background: {
+      borderRadius: 0,
+      borderTopStartRadius: radii.sheet,
+      borderTopEndRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
+    handle: { width: 40, backgroundColor: colors.onSurfaceVariant, opacity: 0.4 },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+    titles: { flex: 1 },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.md,
+      backgroundColor: colors.surface,
+    },
+  });

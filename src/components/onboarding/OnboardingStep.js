@@ -1,0 +1,58 @@
+// The layout of one onboarding step: an optional `hero`, the question, its controls and the buttons.
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { AppText, Button, Screen } from '../common';
+
+export default function OnboardingStep({
+  header,
+  hero,
+  title,
+  message,
+  isDisabled,
+  isLoading,
+  onContinue,
+  onSkip,
+  children,
+}) {
+  const { t } = useLocale();
+  const align = hero ? 'center' : 'start';
+
+  return (
+    <Screen
+      header={header}
+      contentStyle={[styles.content, hero && styles.centered]}
+      footer={
+        <>
+          {onSkip && <Button variant="text" label={t('onboarding.notNow')} onPress={onSkip} />}
+          <Button
+            label={t('common.continue')}
+            isDisabled={isDisabled}
+            isLoading={isLoading}
+            onPress={onContinue}
+            testID="onboarding-continue"
+          />
+        </>
+      }
+    >
+      {hero}
+      {title && (
+        <View style={styles.texts}>
+          <AppText variant="title" role="heading" align={align}>
+            {title}
+          </AppText>
+          <AppText color="onSurfaceVariant" align={align}>
+            {message}
+          </AppText>
+        </View>
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingTop: spacing.sm },
+  centered: { justifyContent: 'center' },
+  texts: { gap: spacing.xs },
+});

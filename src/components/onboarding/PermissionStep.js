@@ -1,0 +1,44 @@
+// Gives the reason for one permission, then shows its system prompt. Any outcome moves on.
+import { useLocale } from '../../context/LocaleContext';
+import { useAction } from '../../hooks/useAction';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { Icon, Notice } from '../common';
+import OnboardingStep from './OnboardingStep';
+import StarHero from './StarHero';
+
+const APPEARANCES = {
+  health: { icon: 'heart', color: 'red' },
+  motion: { icon: 'walk', color: 'accent' },
+  notifications: { icon: 'notifications', color: 'amber' },
+};
+
+export default function PermissionStep({
+  header,
+  permission,
+  requestPermission,
+  onAnswered,
+  onSkip,
+}) {
+  const { t } = useLocale();
+  const storeName = useHealthStoreName();
+  const request = useAction(requestPermission, { onSettled: () => onAnswered() });
+  const { icon, color } = APPEARANCES[permission];
+
+  return (
+    <OnboardingStep
+      header={header}
+      hero={
+        <StarHero color={color}>
+          <Icon name={icon} size={72} color={color} />
+        </StarHero>
+      }
+      title={t(`onboarding.${permission}.title`, { storeName })}
+      message={t(`onboarding.${permission}.message`)}
+      isLoading={request.isPending}
+      onContinue={request.run}
+      onSkip={onSkip}
+    >
+      <Notice icon="shield-checkmark-outline" message={t(`onboarding.${permission}.note`)} />
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,8 @@
+// Gives hooks the services and, through services.adapters, the adapters.
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+  return useContext(ServicesContext);
+}

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  advanceToGoalStep,
+  advanceToHealthStep,
+  answerPermissionSteps,
+} from '../../../../test/onboardingSteps';
+import { enterText, pressControl, relaunchApp, renderApp } from '../../../../test/renderApp';
+
+const FIRST_LAUNCH = {
+  settings: null,
+  permissions: { health: 'notRequested', motion: 'notRequested', notifications: 'notRequested' },
+};
+
+function getLayoutDirection() {
+  return screen.UNSAFE_getByType(GestureHandlerRootView).props.style.direction;
+}
+
+test('starts in Arabic, right to left', async () => {
+  await renderApp(FIRST_LAUNCH);
+
+  expect(screen.getByRole('heading', { name: 'ممشى' })).toBeVisible();
+  expect(getLayoutDirection()).toBe('rtl');
+});
+
+test('switches to left to right in English without a reload', async () => {
+  const { controls } = await renderApp(FIRST_LAUNCH);
+
+  await pressControl('English', 'radio');
+
+  expect(getLayoutDirection()).toBe('ltr');
+  expect(controls.getState().reloadReasons).toEqual([]);
+});
+
+test('keeps the answers when the language changes', async () => {
+  await renderApp(FIRST_LAUNCH);
+  await advanceToGoalStep();
+  await enterText('Daily step goal', '7500');
+
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('العربية', 'radio');
+  await pressControl('متابعة');
+  await pressControl('متابعة');
+
+  expect(screen.getByText('اختاري هدفك اليومي')).toBeVisible();
+  expect(screen.getByDisplayValue('7500')).toBeVisible();
+});
+
+test('keeps the language after a relaunch', async () => {
+  const device = await renderApp(FIRST_LAUNCH);
+  await pressControl('English', 'radio');
+
+  await relaunchApp(device);
+
+  expect(screen.getByText('Every step counts')).toBeVisible();
+});
+
+test('explains a stepGoal below the minimum at its field', async () => {
+  await renderApp(FIRST_LAUNCH);
+
+  await advanceToHealthStep('999');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number from 1,000 to 50,000.');
+});
+
+test('stores a stepGoal typed in Arabic-Indic digits as a number', async () => {
+  const { services } = await renderApp(FIRST_LAUNCH);
+
+  await advanceToHealthStep('٦٬٠٠٠');
+
+  expect(services.settings.getSettings().stepGoal).toBe(6000);
+});
+
+test('requests one permission per step', async () => {
+  const { controls } = await renderApp(FIRST_LAUNCH);
+  await advanceToHealthStep();
+
+  await pressControl('Continue');
+
+  expect(controls.getState().permissions).toMatchObject({
+    health: 'granted',
+    motion: 'notRequested',
+    notifications: 'notRequested',
+  });
+});
+
+test('shows the explainer with a settings button when health access is refused', async () => {
+  await renderApp({ ...FIRST_LAUNCH, promptAnswer: 'denied' });
+  await advanceToHealthStep();
+
+  await pressControl('Continue');
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+test('reaches a locked Today when every permission is refused', async () => {
+  await renderApp({ ...FIRST_LAUNCH, promptAnswer: 'denied' });
+  await advanceToHealthStep();
+
+  await pressControl('Continue');
+  await answerPermissionSteps();
+
+  expect(screen.getByTestId('today-locked')).toBeVisible();
+});
+
+test('offers the health prompt on Today when it was skipped', async () => {
+  await renderApp(FIRST_LAUNCH);
+  await advanceToHealthStep();
+  await answerPermissionSteps('Not now');
+
+  await pressControl('Allow access');
+
+  expect(screen.getByTestId('today-steps')).toBeVisible();
+});

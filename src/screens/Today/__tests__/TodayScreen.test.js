@@ -1,0 +1,206 @@
+import { render, screen } from '@testing-library/react-native';
+import App from '../../../../App';
+import { createTestDevice } from '../../../../test/createTestDevice';
+import {
+  advanceClock,
+  performAction,
+  pressControl,
+  pressTestId,
+  relaunchApp,
+  renderApp,
+} from '../../../../test/renderApp';
+import { createSamplesByDate, createStepSample } from '../../../../test/stepSamples';
+
+const TODAY_SAMPLES = createSamplesByDate({ '2027-01-13': 4120 });
+
+describe('content', () => {
+  test('shows the difference from yesterday up to the same clock time', async () => {
+    await renderApp({
+      stepSamples: [
+        ...createSamplesByDate({ '2027-01-12': 2500, '2027-01-13': 2800 }),
+        createStepSample('2027-01-12T21:00', 4000),
+      ],
+    });
+
+    expect(screen.getByText(/12%. more than yesterday at this time/)).toBeVisible();
+  });
+
+  test('labels a distance that is estimated from steps', async () => {
+    await renderApp({ stepSamples: TODAY_SAMPLES });
+
+    expect(screen.getByText('km (est.)')).toBeVisible();
+  });
+
+  test('shows the Gregorian and Hijri date', async () => {
+    await renderApp();
+
+    expect(screen.getByText('Wednesday 13 January, 5 Sha‘ban')).toBeVisible();
+  });
+
+  test('celebrates the goal when live steps reach it', async () => {
+    const { controls } = await renderApp();
+
+    await performAction(() => controls.emitSteps(8000));
+
+    expect(screen.getByText('You reached today’s goal!')).toBeVisible();
+  });
+
+  test('does not celebrate the goal again after a relaunch', async () => {
+    const device = await renderApp({ stepSamples: createSamplesByDate({ '2027-01-13': 8000 }) });
+
+    await relaunchApp(device);
+
+    expect(screen.queryByTestId('celebration-dismiss')).toBeNull();
+  });
+});
+
+describe('states', () => {
+  test('links to the health settings when every read is empty', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: 'Health settings' })).toBeVisible();
+  });
+
+  test('unlocks on return from the system settings', async () => {
+    const { controls } = await renderApp({
+      permissions: { health: 'denied' },
+      stepSamples: TODAY_SAMPLES,
+    });
+
+    controls.setPermission('health', 'granted');
+    await performAction(controls.reopenApp);
+
+    expect(screen.getByTestId('today-steps')).toHaveTextContent('4,120');
+  });
+
+  test('opens the store listing when the provider is missing', async () => {
+    const { controls } = await renderApp({
+      provider: 'healthConnect',
+      permissions: { health: 'providerMissing' },
+    });
+
+    await pressControl('Open the store');
+
+    expect(controls.getState().openedPages).toEqual(['providerListing']);
+  });
+
+  test('opens the app settings when motion access is denied', async () => {
+    const { controls } = await renderApp({ permissions: { motion: 'denied' } });
+
+    await pressControl('Turn it on');
+
+    expect(controls.getState().openedPages).toEqual(['appSettings']);
+  });
+
+  test('recovers from a failed first read through retry', async () => {
+    const { controls } = await renderApp({
+      healthStoreMode: 'failing',
+      stepSamples: TODAY_SAMPLES,
+    });
+
+    controls.setHealthStoreMode('normal');
+    await pressControl('Try again');
+
+    expect(screen.getByTestId('today-steps')).toHaveTextContent('4,120');
+  });
+
+  test('offers retry beside the skeleton when a read is slow', async () => {
+    await renderApp({ healthStoreMode: 'hanging' });
+
+    await advanceClock(4000);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  });
+
+  test('renders the cached total before any health read resolves', async () => {
+    const device = await renderApp({ stepSamples: TODAY_SAMPLES });
+
+    device.controls.setHealthStoreMode('hanging');
+    await relaunchApp(device);
+
+    expect(screen.getByTestId('today-steps')).toHaveTextContent('4,120');
+  });
+
+  test('shows the cached total with retry when the read after a restart fails', async () => {
+    const device = await renderApp({ stepSamples: TODAY_SAMPLES });
+
+    device.controls.setHealthStoreMode('failing');
+    await relaunchApp(device);
+
+    expect(screen.getByTestId('today-steps')).toHaveTextContent('4,120');
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  });
+
+  test('opens after a retry when the database failed to open', async () => {
+    const { adapters } = await createTestDevice({ stepSamples: TODAY_SAMPLES });
+    jest.spyOn(adapters, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
+    render(<App adapters={adapters} />);
+    await performAction();
+
+    await pressControl('إعادة المحاولة');
+
+    expect(screen.getByTestId('today-steps')).toHaveTextContent('4,120');
+  });
+
+  test('reloads the runtime after a time zone change', async () => {
+    const { controls, fakeStore } = await renderApp();
+
+    fakeStore.setState({ timeZone: 'Europe/London' });
+    await performAction(controls.reopenApp);
+
+    expect(controls.getState().reloadReasons).toEqual(['Time zone changed']);
+  });
+});
+
+describe('Day Detail', () => {
+  const HOURLY_SAMPLES = [
+    createStepSample('2027-01-12T06:00', 500),
+    createStepSample('2027-01-12T21:00', 2000),
+  ];
+
+  async function openYesterday(settings) {
+    await renderApp({ settings, stepSamples: HOURLY_SAMPLES });
+    await pressTestId('today-rings');
+    await pressTestId('period-previous');
+  }
+
+  test('shows the total of the previous day', async () => {
+    await openYesterday();
+
+    expect(screen.getByTestId('day-steps')).toHaveTextContent('2,500');
+  });
+
+  test('reports the hour and steps of a tapped bar', async () => {
+    await openYesterday();
+
+    await pressControl(/06:00.: 500 steps/);
+
+    expect(screen.getByTestId('hourly-readout')).toHaveTextContent(/^500 stepsAt .06:00/);
+  });
+
+  test('adds live steps to the current hour', async () => {
+    const { controls } = await renderApp({ stepSamples: TODAY_SAMPLES });
+    await pressTestId('today-rings');
+
+    await performAction(() => controls.emitSteps(75));
+
+    expect(screen.getByRole('button', { name: /18:00.: 75 steps/ })).toBeOnTheScreen();
+  });
+
+  test('disables the next day on today', async () => {
+    await renderApp();
+
+    await pressTestId('today-rings');
+
+    expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+  });
+
+  test('hides the chart for a whole-day record', async () => {
+    await renderApp({ stepSamples: [createStepSample('2027-01-13T00:00', 4800, 1440)] });
+
+    await pressTestId('today-rings');
+
+    expect(screen.getByText('No hourly breakdown')).toBeVisible();
+  });
+});
