@@ -1,0 +1,16 @@
+// Locates the installed browser.
+const which = require('which');
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`CHROMIUM_PATH is not set and PATH has none of: ${COMMAND_NAMES.join(', ')}`);
+  }
+  return executablePath;
+}
+
+module.exports = { findChromium };
