@@ -10,6 +10,8 @@ const features = mergeFeatureConfigs([
   require('./plugins/features/activity'),
   require('./plugins/features/cues'),
   require('./plugins/features/walk'),
+  require('./plugins/features/settings'),
+  require('./plugins/features/widgets'),
 ]);
 
 function createLocale(language, appName) {

@@ -1,10 +1,20 @@
-// Production entry: passes the native adapters to App.
+// Production entry: passes the native adapters to App and registers the background tasks.
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './App';
 import { createNativeAdapters } from './src/adapters';
+import { registerBackgroundRefresh } from './src/adapters/backgroundRefresh';
+import { registerLocationTask } from './src/adapters/locationTask';
+import { registerWidgetTask } from './src/adapters/widgetTask';
+import { loadServices } from './src/services';
 
 const adapters = createNativeAdapters();
+const loadAppServices = () => loadServices(adapters);
+
+// The system can start the process for a task without mounting App, so tasks register here.
+registerLocationTask(loadAppServices);
+registerBackgroundRefresh(loadAppServices);
+registerWidgetTask(loadAppServices);
 
 preventAutoHideAsync();
 registerRootComponent(() => <App adapters={adapters} />);

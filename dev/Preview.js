@@ -5,11 +5,15 @@ import { useStore } from 'zustand';
 import App from '../App';
 // The text style rules must exist before applyHostLocale overrides them.
 import '../src/components/common/AppText';
+import { LocaleContext } from '../src/context/LocaleContext';
+import { DEFAULT_SETTINGS } from '../src/domain/settings';
+import { getLocale } from '../src/i18n';
 import { applyHostLocale } from './host';
 import ControlPanel from './panel/ControlPanel';
 
 // host/preview.css repeats these dimensions.
 const WIDE_WINDOW_MIN_WIDTH = 820;
+const PANEL_LOCALE = getLocale({ ...DEFAULT_SETTINGS, language: 'en' });
 
 export default function Preview({ previewPromise }) {
   const preview = use(previewPromise);
@@ -32,7 +36,9 @@ export default function Preview({ previewPromise }) {
       </View>
       {(isWide || isPanelOpen) && (
         <View lang="en" style={isWide ? styles.sidePanel : StyleSheet.absoluteFill}>
-          <ControlPanel preview={preview} />
+          <LocaleContext value={PANEL_LOCALE}>
+            <ControlPanel preview={preview} />
+          </LocaleContext>
         </View>
       )}
       {!isWide && (

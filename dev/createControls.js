@@ -7,6 +7,7 @@ export function createControls({ adapters, fakeStore }) {
     setAppState: adapters.appState.setAppState,
     emitSteps: adapters.pedometer.emitSteps,
     addStepSamples: adapters.healthStore.addStepSamples,
+    emitLocations: adapters.locationTracker.emitLocations,
     setPermission: (name, permissionState) => setPermission(fakeStore, name, permissionState),
     setHealthStoreMode: (healthStoreMode) => fakeStore.setState({ healthStoreMode }),
     getState: fakeStore.getState,

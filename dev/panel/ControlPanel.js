@@ -9,7 +9,11 @@ import { restartScenario } from '../startPreview';
 import DeviceSection from './DeviceSection';
 import { PanelChoice } from './PanelParts';
 import RecordsSection from './RecordsSection';
+import SettingsSection from './SettingsSection';
+import SharedFilesSection from './SharedFilesSection';
 import StepsSection from './StepsSection';
+import WalkSection from './WalkSection';
+import WidgetsSection from './WidgetsSection';
 
 export default function ControlPanel({ preview }) {
   const { colors } = useTheme();
@@ -33,7 +37,11 @@ export default function ControlPanel({ preview }) {
       />
       <StepsSection preview={preview} />
       <DeviceSection preview={preview} />
+      <WalkSection preview={preview} />
+      <SettingsSection preview={preview} />
       <RecordsSection preview={preview} />
+      <SharedFilesSection preview={preview} />
+      <WidgetsSection preview={preview} />
     </ScrollView>
   );
 }

@@ -1,6 +1,9 @@
 // The preview's named scenarios.
 import { addDaysToDate, toLocalDate } from '../../src/domain/dates';
+import { generateBodySamples } from './generateBodySamples';
 import { generateStepSamples } from './generateStepSamples';
+import { generateWalks } from './generateWalks';
+import { generateWorkoutRows } from './generateWorkoutRows';
 
 const FOURTEEN_MONTHS_DAY_COUNT = 425;
 const NOT_REQUESTED = {
@@ -13,12 +16,19 @@ const NOT_REQUESTED = {
 /** Health store content that ends at `time`, with today still under 5,000 steps by default. */
 function createHealthData(time, { dayCount = FOURTEEN_MONTHS_DAY_COUNT, todaySteps } = {}) {
   const stepsSoFar = todaySteps ?? Math.min(4620, 140 + time.getHours() * 280);
-  return { stepSamples: generateStepSamples({ endTime: time, dayCount, todaySteps: stepsSoFar }) };
+  return {
+    stepSamples: generateStepSamples({ endTime: time, dayCount, todaySteps: stepsSoFar }),
+    ...generateBodySamples({ endTime: time, dayCount }),
+  };
 }
 
 function createReturningUser(time, { installedDayCount = 120, ...healthOptions } = {}) {
+  const usagePeriod = { endTime: time, dayCount: installedDayCount };
+  const { walkLogs, workoutSamples } = generateWalks(usagePeriod);
   return {
     ...createHealthData(time, healthOptions),
+    workoutSamples,
+    tableRows: { walk_logs: walkLogs, ...generateWorkoutRows(usagePeriod) },
     installDate: addDaysToDate(toLocalDate(time), -installedDayCount),
     settings: { sex: 'female' },
   };

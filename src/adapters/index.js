@@ -1,28 +1,42 @@
 // The native adapters that index.js passes to App. Each file documents its interface.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { appIcon } from './appIcon';
 import { appState } from './appState';
 import { clock } from './clock';
 import { createCuePlayer } from './cuePlayer';
 import { deviceLocale } from './deviceLocale';
+import { fileSharing } from './fileSharing';
 import { healthStore } from './healthStore';
+import { locationTracker } from './locationTracker';
 import { logger } from './logger';
+import MapView from './MapView';
 import { notifier } from './notifier';
 import { pedometer } from './pedometer';
+import { settingsSync } from './settingsSync';
 import { systemSettings } from './systemSettings';
+import { watchConnectivity } from './watchConnectivity';
+import { widgetPublisher } from './widgetPublisher';
 
 export function createNativeAdapters() {
   return {
+    appIcon,
     appState,
     clock,
     cuePlayer: createCuePlayer(),
     deviceLocale,
+    fileSharing,
     healthStore,
     keyValueStore: AsyncStorage,
+    locationTracker,
     logger,
+    MapView,
     notifier,
     openDatabase: () => openDatabaseAsync('mamsha.db'),
     pedometer,
+    settingsSync,
     systemSettings,
+    watchConnectivity,
+    widgetPublisher,
   };
 }

@@ -3,12 +3,25 @@ import { createCache } from '../storage/cache';
 import { openAppDatabase } from '../storage/database';
 import { createActivityService } from './activity';
 import { addHealthStoreTimeout } from './addHealthStoreTimeout';
+import { createAppIconService } from './appIcon';
+import { createBackupService } from './backup';
+import { createBadgeService } from './badges';
 import { createCelebrationService } from './celebrationService';
+import { createChallengeService } from './challenges';
 import { createCueService } from './cueService';
 import { createGoalCelebrationService } from './goalCelebrationService';
+import { createHealthService } from './health';
+import { createHealthWriteService } from './healthWrites';
 import { createLifecycleService } from './lifecycleService';
+import { createRamadanService } from './ramadan';
 import { createReminderService } from './reminders';
+import { createSessionService } from './session';
 import { createSettingsService } from './settingsService';
+import { createSettingsSyncService } from './settingsSync';
+import { createStoryService } from './stories';
+import { createWalkService } from './walk';
+import { createWidgetService } from './widgets';
+import { createWorkoutService } from './workouts';
 
 // A factory receives the services listed before it. A service can implement:
 // - load(): reads its stored state into memory, at launch and after an import or a deletion.
@@ -21,7 +34,20 @@ const SERVICE_FACTORIES = {
   celebrations: createCelebrationService,
   activity: createActivityService,
   goalCelebration: createGoalCelebrationService,
+  health: createHealthService,
+  healthWrites: createHealthWriteService,
+  workouts: createWorkoutService,
+  session: createSessionService,
+  walk: createWalkService,
+  ramadan: createRamadanService,
+  challenges: createChallengeService,
+  badges: createBadgeService,
+  stories: createStoryService,
+  settingsSync: createSettingsSyncService,
   reminders: createReminderService,
+  appIcon: createAppIconService,
+  widgets: createWidgetService,
+  backup: createBackupService,
 };
 
 const servicesPromiseByAdapters = new WeakMap();

@@ -1,6 +1,8 @@
 // A health store over seeded sample arrays. It can deny access, lag, hang and fail.
 import { answerPrompt, appendRecord } from '../fakeState';
 import { createActivityMethods } from './activity';
+import { createBodyMethods } from './body';
+import { createWorkoutMethods } from './workouts';
 
 const SLOW_DELAY_MS = 6000;
 
@@ -25,6 +27,8 @@ export function createFakeHealthStore(context) {
   return {
     provider,
     ...activityMethods,
+    ...createBodyMethods(methodContext),
+    ...createWorkoutMethods(methodContext),
 
     async getAccessState() {
       const isGranted = await simulateCall();

@@ -1,13 +1,14 @@
 // The current streak and the seven days of this week.
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday, getWeekRange, listDates } from '../../domain/dates';
 import { useDaySummary, useProgress } from '../../hooks/useActivity';
 import { useToday } from '../../hooks/useClock';
 import DayButton from '../activity/DayButton';
 import MiniRing from '../charts/MiniRing';
-import { AppText, Card, CardHeader, Icon } from '../common';
+import { AppText, Card, CardHeader, Icon, Touchable } from '../common';
 
 function WeekStripDay({ date, isToday }) {
   const { formatWeekday } = useLocale();
@@ -31,9 +32,9 @@ function WeekStripDay({ date, isToday }) {
   );
 }
 
-/** `children` sit at the end of the title line. */
-export default function StreakCard({ children }) {
+export default function StreakCard() {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const today = useToday();
   const streak = useProgress((progress) => progress.currentStreak);
 
@@ -45,7 +46,17 @@ export default function StreakCard({ children }) {
         title={t('today.streak', { count: streak })}
         titleTestID="today-streak"
       >
-        {children}
+        <Touchable
+          label={t('today.history')}
+          onPress={() => navigation.navigate('History')}
+          style={styles.historyLink}
+          testID="open-history"
+        >
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('today.history')}
+          </AppText>
+          <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
+        </Touchable>
       </CardHeader>
       <View style={styles.week}>
         {listDates(getWeekRange(today)).map((date) => (
@@ -57,6 +68,13 @@ export default function StreakCard({ children }) {
 }
 
 const styles = StyleSheet.create({
+  historyLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+  },
   week: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -1,0 +1,3 @@
+export function generateWalks() {
+  return { walkLogs: [], workoutSamples: [] };
+}
