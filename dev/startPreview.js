@@ -19,7 +19,10 @@ async function readJson(key) {
 async function readScenarioRequest() {
   if (globalThis.previewScenario) return globalThis.previewScenario;
   const selectedName = await AsyncStorage.getItem(SELECTED_SCENARIO_KEY);
-  return { name: readQueryParameter('scenario') ?? selectedName ?? 'new-user' };
+  return {
+    name: readQueryParameter('scenario') ?? selectedName ?? 'new-user',
+    isInteractive: true,
+  };
 }
 
 // Sample arrays can exceed the storage quota, so their lengths identify them.
