@@ -18,4 +18,11 @@ export const WORKOUTS_MIGRATION = `
     completed_days_json TEXT NOT NULL,
     state TEXT NOT NULL CHECK (state IN ('active', 'completed', 'abandoned'))
   );
+  CREATE UNIQUE INDEX one_active_plan ON plan_enrollments (state) WHERE state = 'active';
+  CREATE TABLE custom_workouts (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    steps_json TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  );
 `;
