@@ -26,6 +26,7 @@ const DATA_PERMISSIONS = [
     'RestingHeartRate',
     'SleepSession',
     'Weight',
+    'ExerciseSession',
   ]),
   ...createPermissions('write', ['Weight', 'ExerciseSession', 'ExerciseRoute']),
 ];
