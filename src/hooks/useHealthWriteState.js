@@ -1,7 +1,6 @@
 // Whether the health store has a workout or a walk.
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
-import { listPendingHealthWrites } from '../storage/pendingHealthWriteRepository';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 /**
@@ -9,12 +8,12 @@ import { useDatabaseQuery } from './useDatabaseQuery';
  * `id` is undefined. Returns null until the pending writes are read.
  */
 export function useHealthWriteState(id) {
-  const { database, healthWrites } = useServices();
+  const { healthWrites } = useServices();
   const failureById = useStore(healthWrites.store, (state) => state.failureById);
   const { data: pendingWrites } = useDatabaseQuery({
     tableNames: ['pending_health_writes'],
     queryKey: ['pendingHealthWrites', id],
-    queryFn: () => listPendingHealthWrites(database),
+    queryFn: healthWrites.listPendingWrites,
     select: (writes) => writes.filter((write) => id === undefined || write.id === id),
   });
 

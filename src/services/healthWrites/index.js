@@ -45,6 +45,7 @@ export function createHealthWriteService({ adapters, database, runLogged, lifecy
   return {
     store,
     flushPendingWrites,
+    listPendingWrites: () => listPendingHealthWrites(database),
     load: () => store.setState({ failureById: {} }),
 
     start() {
