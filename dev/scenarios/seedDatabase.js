@@ -22,8 +22,8 @@ function buildSettings(scenario) {
 
 export async function seedDatabase(openDatabase, scenario) {
   const database = await openAppDatabase(openDatabase);
-  await deleteAllRows(database);
   await database.runTransaction(async (transaction) => {
+    await deleteAllRows(transaction);
     if (scenario.settings) {
       await writeDocument(transaction, SETTINGS_DOCUMENT, buildSettings(scenario));
       await writeDocument(transaction, ONBOARDING_DOCUMENT, true);
