@@ -1,0 +1,170 @@
+// Core exercises. All are done on a mat.
+import {
+  anchorShoulders,
+  createPlank,
+  FOREARM_PLANK,
+  KNEELING_LEG,
+  PRONE,
+  QUADRUPED,
+  SHOULDER_HEIGHTS,
+  SUPINE,
+} from './basePoses.mjs';
+import { alternateSides, createHold, createRepetition, moveTo } from './keyframes.mjs';
+import { bendArm, bendBothArms, bendLeg, pairLimbs, placeHand } from './limbPoses.mjs';
+
+const HANDS_BEHIND_HEAD = [placeHand('head', [2, -8], 222), placeHand('head', [6, -12], 222)];
+const HANDS_ON_CHEST = pairLimbs(placeHand('chest', [27, 5], 225));
+const TABLETOP_LEG = bendLeg(178, 88, 20);
+const CURLED_TORSO = { ...SUPINE, lean: -73, curl: 42, nod: 6 };
+
+function raiseLegs(direction) {
+  return [bendLeg(direction, 3, 35), bendLeg(direction + 3, 3, 35)];
+}
+
+const SIDE_PLANK = {
+  hip: [0, -66],
+  lean: 74.5,
+  nod: -4,
+  arms: [bendArm(0, 87, 3), bendArm(178, 2)],
+  legs: [bendLeg(-76.8, 1), bendLeg(77.5, 1)],
+};
+
+const HOLLOW_BODY = {
+  ...SUPINE,
+  lean: -80,
+  curl: 30,
+  nod: 12,
+  arms: bendBothArms(248, 3),
+  legs: raiseLegs(108),
+};
+
+const DEAD_BUG_START = {
+  ...SUPINE,
+  arms: pairLimbs(bendArm(177, 4)),
+  legs: pairLimbs(TABLETOP_LEG),
+};
+
+const EXERCISES_WITHOUT_MAT = {
+  plank: {
+    keyframes: createHold(FOREARM_PLANK, {
+      ...createPlank(SHOULDER_HEIGHTS.forearms + 1.5),
+      nod: -7,
+    }),
+  },
+  'side-plank': {
+    view: 'front',
+    keyframes: createHold(SIDE_PLANK, { arms: [SIDE_PLANK.arms[0], bendArm(182, 1)] }),
+  },
+  crunch: {
+    keyframes: createRepetition(
+      { ...SUPINE, nod: 6, arms: HANDS_BEHIND_HEAD },
+      { ...CURLED_TORSO, arms: HANDS_BEHIND_HEAD },
+      { durationSec: 0.9, returnSec: 1.2 },
+    ),
+  },
+  'reverse-crunch': {
+    keyframes: createRepetition(
+      {
+        ...SUPINE,
+        ...anchorShoulders([-88, -23], { lean: -90 }),
+        legs: pairLimbs(bendLeg(168, 88, 25)),
+      },
+      {
+        ...SUPINE,
+        ...anchorShoulders([-88, -23], { lean: -109, curl: 44, nod: 0 }),
+        legs: pairLimbs(bendLeg(236, 100, 25)),
+      },
+      { durationSec: 1.1, returnSec: 1.5 },
+    ),
+  },
+  'bicycle-crunch': {
+    keyframes: alternateSides([
+      moveTo(
+        {
+          ...CURLED_TORSO,
+          twist: 8,
+          arms: HANDS_BEHIND_HEAD,
+          legs: [bendLeg(110, 4, 30), bendLeg(200, 108, 25)],
+        },
+        0.9,
+        { holdSec: 0.1 },
+      ),
+    ]),
+  },
+  'leg-raise': {
+    still: { ...SUPINE, legs: raiseLegs(155) },
+    keyframes: createRepetition(
+      { ...SUPINE, legs: raiseLegs(98) },
+      { ...SUPINE, legs: raiseLegs(176) },
+      { durationSec: 1.5, returnSec: 2.1 },
+    ),
+  },
+  'flutter-kicks': {
+    keyframes: alternateSides([
+      moveTo({ ...SUPINE, legs: [bendLeg(122, 3, 45), bendLeg(101, 3, 45)] }, 0.4),
+    ]),
+  },
+  'dead-bug': {
+    keyframes: alternateSides(
+      createRepetition(
+        DEAD_BUG_START,
+        {
+          ...SUPINE,
+          arms: [DEAD_BUG_START.arms[0], bendArm(256, 4)],
+          legs: [bendLeg(99, 3, 20), TABLETOP_LEG],
+        },
+        { durationSec: 1.2, returnSec: 1 },
+      ),
+    ),
+  },
+  'bird-dog': {
+    keyframes: alternateSides([
+      moveTo(
+        {
+          ...QUADRUPED,
+          arms: [QUADRUPED.arms[0], placeHand('world', [193, -116], 93)],
+          legs: [bendLeg(-90, 2, 30), KNEELING_LEG],
+        },
+        1,
+        { holdSec: 0.7 },
+      ),
+      moveTo(QUADRUPED, 0.9, { holdSec: 0.1 }),
+    ]),
+  },
+  superman: {
+    keyframes: createRepetition(
+      { ...PRONE, arms: pairLimbs(bendArm(72, 13, 5)) },
+      {
+        ...PRONE,
+        lean: 77,
+        curl: -26,
+        nod: 6,
+        arms: bendBothArms(99, 4),
+        legs: [bendLeg(-100, 4, 55), bendLeg(-103, 4, 55)],
+      },
+      { durationSec: 1.1, returnSec: 1.2, holdSec: 0.6 },
+    ),
+  },
+  'hollow-hold': {
+    keyframes: createHold(HOLLOW_BODY, { arms: bendBothArms(246, 3), legs: raiseLegs(110) }),
+  },
+  'sit-up': {
+    still: { ...SUPINE, lean: -38, curl: 36, arms: HANDS_ON_CHEST },
+    keyframes: [
+      moveTo({ ...CURLED_TORSO, arms: HANDS_ON_CHEST }, 0.45, { easing: 'in' }),
+      moveTo({ ...SUPINE, lean: -8, curl: 28, arms: HANDS_ON_CHEST }, 0.95, {
+        easing: 'out',
+        holdSec: 0.2,
+      }),
+      moveTo({ ...CURLED_TORSO, arms: HANDS_ON_CHEST }, 1.1, { easing: 'in' }),
+      moveTo({ ...SUPINE, arms: HANDS_ON_CHEST }, 0.55, { easing: 'out', holdSec: 0.25 }),
+    ],
+  },
+};
+
+export const CORE_EXERCISES = Object.fromEntries(
+  Object.entries(EXERCISES_WITHOUT_MAT).map(([key, exercise]) => [
+    key,
+    { ...exercise, hasMat: true },
+  ]),
+);

@@ -1,0 +1,42 @@
+// Constructors of keyframes. A keyframe is { pose, durationSec, holdSec?, easing? }: the time to
+// reach the pose from the previous one, and the time to stay in it.
+const BREATH_SEC = 2;
+
+export function moveTo(pose, durationSec, options) {
+  return { pose, durationSec, ...options };
+}
+
+/** One repetition: from `start` to `end` in `durationSec`, and back in `returnSec`. */
+export function createRepetition(
+  start,
+  end,
+  { durationSec, returnSec = durationSec, holdSec = 0.2 },
+) {
+  return [moveTo(end, durationSec, { holdSec }), moveTo(start, returnSec, { holdSec })];
+}
+
+/** A held pose that breathes. `inhaleChanges` are applied at the top of the breath. */
+export function createHold(pose, inhaleChanges) {
+  const inhalePose = { ...pose, nod: (pose.nod ?? 0) - 3, ...inhaleChanges, breath: 1 };
+  return [moveTo(pose, BREATH_SEC), moveTo(inhalePose, BREATH_SEC)];
+}
+
+/** The same side-view pose with the near and far limbs exchanged. */
+export function swapSides(pose) {
+  const { arms, legs, twist = 0 } = pose;
+  return { ...pose, arms: [arms[1], arms[0]], legs: [legs[1], legs[0]], twist: -twist };
+}
+
+/** The reflection of a front-view pose. */
+export function mirrorPose(pose) {
+  const { hip, lean = 0, curl = 0, nod = 0 } = pose;
+  return { ...swapSides(pose), hip: [-hip[0], hip[1]], lean: -lean, curl: -curl, nod: -nod };
+}
+
+/** `keyframes`, followed by the same movement on the other side. */
+export function alternateSides(keyframes, convertPose = swapSides) {
+  return [
+    ...keyframes,
+    ...keyframes.map((keyframe) => ({ ...keyframe, pose: convertPose(keyframe.pose) })),
+  ];
+}

@@ -1,0 +1,59 @@
+// Writes one skeleton of a scene as SVG. It uses only <g>, <path>, translate, rotate and line and
+// cubic commands: the iOS decoder misreads arc flags, and neither native decoder has full CSS.
+import { getDistance, roundNumber, subtractPoints } from './geometry.mjs';
+import { listSegments } from './paths.mjs';
+import { resolvePath } from './shapes.mjs';
+
+const PADDING = 6;
+// Keeps a compact pose, such as kneeling, from being drawn much larger than a standing one.
+const MIN_FRAME_SIZE = 270;
+
+const roundPoint = (point) => point.map((value) => roundNumber(value));
+
+function formatPoints(points) {
+  return points.flatMap(roundPoint).join(' ').replaceAll(' -', '-');
+}
+
+function formatSegment(segment) {
+  const [start, ...points] = segment.map(roundPoint);
+  const [firstControl, secondControl, end] = points;
+  const offsets = points.map((point) => subtractPoints(point, start));
+  const isLine = getDistance(start, firstControl) === 0 && getDistance(secondControl, end) === 0;
+  return isLine ? `l${formatPoints(offsets.slice(2))}` : `c${formatPoints(offsets)}`;
+}
+
+function formatShape(shape, skeleton) {
+  const path = resolvePath(shape, skeleton);
+  const segments = listSegments(path).map(formatSegment).join('');
+  const attributes = {
+    d: `M${formatPoints([path.vertices[0].point])}${segments}${path.isClosed ? 'z' : ''}`,
+    fill: shape.fill ?? 'none',
+    'fill-opacity': shape.opacity,
+    stroke: shape.stroke,
+    'stroke-width': shape.strokeWidth,
+  };
+  const attributeTexts = Object.entries(attributes)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}="${value}"`);
+  return `<path ${attributeTexts.join(' ')}/>`;
+}
+
+function formatPart({ bone, shapes }, skeleton) {
+  const { position, rotation } = skeleton.bones[bone];
+  const transform = `translate(${roundPoint(position).join(' ')}) rotate(${roundNumber(rotation)})`;
+  const elements = shapes.map((shape) => formatShape(shape, skeleton));
+  return `<g transform="${transform}">${elements.join('')}</g>`;
+}
+
+/** Returns a square SVG document with the scene's bounds at its centre. */
+export function createSvg({ parts, bounds: { minX, minY, maxX, maxY } }, skeleton) {
+  const size = Math.ceil(Math.max(maxX - minX, maxY - minY, MIN_FRAME_SIZE)) + 2 * PADDING;
+  const origin = roundPoint([(minX + maxX - size) / 2, (minY + maxY - size) / 2]);
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"`,
+    ` viewBox="${origin.join(' ')} ${size} ${size}">`,
+    '<g stroke-linecap="round" stroke-linejoin="round">',
+    ...parts.map((part) => formatPart(part, skeleton)),
+    '</g></svg>\n',
+  ].join('');
+}
