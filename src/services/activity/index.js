@@ -41,6 +41,9 @@ export function createActivityService(services) {
     todayStore: summaries.todayStore,
     refreshActivity,
 
+    /** Stores the pedometer steps that are waiting for the next periodic write. */
+    flushLiveSteps: liveSteps.persistTotals,
+
     /** Returns the DaySummary of any date. Today's includes live steps. */
     getDaySummary(date) {
       const { summary } = summaries.todayStore.getState();

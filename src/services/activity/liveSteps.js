@@ -18,13 +18,13 @@ export function createLiveSteps(
   let persistTimer = null;
   let unsubscribeFromSensor = null;
 
-  function persistTotals() {
+  async function persistTotals() {
     clearTimeout(persistTimer);
     persistTimer = null;
     const rows = [...unsavedDates].map((date) => ({ date, steps: pedometerTotals[date] }));
     if (rows.length === 0) return;
     writeCachedCounter(cache, counter);
-    runLogged('Storing pedometer totals', async () => {
+    await runLogged('Storing pedometer totals', async () => {
       await writePedometerTotals(database, rows);
       for (const { date, steps } of rows) {
         if (pedometerTotals[date] === steps) unsavedDates.delete(date);
@@ -85,6 +85,7 @@ export function createLiveSteps(
     sensorStore,
     getDisplayedSteps: () => counter.displayedSteps,
     getPedometerTotals: () => pedometerTotals,
+    persistTotals,
     updateCounter,
     updateSensorSubscription,
     stopSensor,
