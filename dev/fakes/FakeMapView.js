@@ -1,3 +1,11 @@
-export default function FakeMapView() {
-  return null;
+// A map that never has tiles.
+import RouteGrid from '../../src/components/map/RouteGrid';
+
+export default function FakeMapView({ renderOverlay, ...mapProps }) {
+  return (
+    <>
+      <RouteGrid {...mapProps} />
+      {renderOverlay({ hasTiles: false })}
+    </>
+  );
 }

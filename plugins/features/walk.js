@@ -1,4 +1,7 @@
-// Location for GPS walks, on the when-in-use permission only.
+// Location for GPS walks, on the when-in-use permission only, and the map. Without
+// GOOGLE_MAPS_API_KEY, Android draws routes on the grid.
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
 module.exports = {
   plugins: [
     [
@@ -11,7 +14,12 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
+  // expo-task-manager delivers fixes through persisted jobs, but does not declare their permission.
+  androidPermissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+  // The app cannot read the manifest's key at run time.
+  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   usageDescriptions: {
     ar: {
       NSLocationWhenInUseUsageDescription:

@@ -9,6 +9,10 @@ const WALKING_KCAL_PER_KG_KM = 0.5;
 const STEPS_PER_ESTIMATED_MINUTE = 155;
 const EMPTY_STORED_DAY = { steps: 0, distanceM: 0, activeKcal: 0, floors: 0 };
 
+export function estimateStrideM(heightCm) {
+  return (heightCm ?? DEFAULT_HEIGHT_CM) * STRIDE_M_PER_HEIGHT_CM;
+}
+
 export function estimateWalkingKcal(distanceM, weightKg = DEFAULT_WEIGHT_KG) {
   return (WALKING_KCAL_PER_KG_KM * weightKg * distanceM) / 1000;
 }
@@ -22,7 +26,7 @@ export function buildDaySummary(date, steps, sources) {
   const storedDay = sources.storedDays[date] ?? EMPTY_STORED_DAY;
   const stepGoal = getStepGoal(settings, date);
 
-  const strideM = (settings.heightCm ?? DEFAULT_HEIGHT_CM) * STRIDE_M_PER_HEIGHT_CM;
+  const strideM = estimateStrideM(settings.heightCm);
   const isDistanceEstimated = storedDay.distanceM < (steps * strideM) / 2;
   const distanceM = isDistanceEstimated ? steps * strideM : storedDay.distanceM;
   const isActiveKcalEstimated = steps > 0 && storedDay.activeKcal === 0;

@@ -13,6 +13,10 @@ export const WALKS_MIGRATION = `
     split_times_json TEXT NOT NULL DEFAULT '{}',
     segment_starts_json TEXT NOT NULL DEFAULT '[]'
   );
+  CREATE TABLE active_walk (
+    id TEXT PRIMARY KEY NOT NULL,
+    json TEXT NOT NULL
+  );
   CREATE TABLE pending_health_writes (
     id TEXT PRIMARY KEY NOT NULL,
     activity_type TEXT NOT NULL CHECK (activity_type IN ('walking', 'strength')),

@@ -1,0 +1,31 @@
+// The signal quality before a walk, with advice. It watches the position while its screen is focused.
+import { useFocusEffect } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSignalQuality } from '../../hooks/useWalk';
+import { AppText } from '../common';
+import SignalChip from './SignalChip';
+
+export default function ReadyMessage() {
+  const { t } = useLocale();
+  const isSignalWeak = useSignalQuality() === 'weak';
+  useFocusEffect(useServices().walk.watchSignal);
+
+  return (
+    <View style={styles.message}>
+      <SignalChip />
+      <AppText variant="title" role="heading" align="center">
+        {t('walk.ready.title')}
+      </AppText>
+      <AppText color="onSurfaceVariant" align="center">
+        {t(isSignalWeak ? 'walk.ready.weakSignal' : 'walk.ready.message')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,34 @@
+// The walk that has just been saved.
+import { useEffect } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { Button, Screen } from '../common';
+import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
+import FinishedRoute from './FinishedRoute';
+import WalkHeader from './WalkHeader';
+import WalkReport from './WalkReport';
+
+export default function WalkSummary({ summary: { walkLog, polyline }, onClose }) {
+  const { t } = useLocale();
+  const { dismissSummary } = useServices().walk;
+  useEffect(() => dismissSummary, [dismissSummary]);
+
+  return (
+    <Screen
+      header={
+        <WalkHeader
+          walkLog={walkLog}
+          backIcon="close"
+          backLabel={t('common.close')}
+          onBack={onClose}
+        />
+      }
+      footer={<Button label={t('common.done')} onPress={onClose} testID="walk-done" />}
+    >
+      {polyline.bounds && <FinishedRoute polyline={polyline} />}
+      <WalkReport walkLog={walkLog}>
+        <HealthWriteNotice id={walkLog.id} />
+      </WalkReport>
+    </Screen>
+  );
+}
