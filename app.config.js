@@ -37,7 +37,11 @@ module.exports = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: features.entitlements,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, ...features.usageDescriptions.en },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      ...features.infoPlist,
+      ...features.usageDescriptions.en,
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -9,6 +9,7 @@ function mergeFeatureConfigs(features) {
     plugins: concatLists((feature) => feature.plugins),
     androidPermissions: concatLists((feature) => feature.androidPermissions),
     entitlements: mergeObjects((feature) => feature.entitlements),
+    infoPlist: mergeObjects((feature) => feature.infoPlist),
     extra: mergeObjects((feature) => feature.extra),
     usageDescriptions: {
       ar: mergeObjects((feature) => feature.usageDescriptions?.ar),

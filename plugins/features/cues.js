@@ -1,5 +1,7 @@
-// Timer tones play in the foreground only and nothing is recorded.
+// Tones and speech. Nothing is recorded. Walk cues need the iOS audio background mode, but not the
+// Android media service that enableBackgroundPlayback would also add.
 module.exports = {
+  infoPlist: { UIBackgroundModes: ['audio'] },
   plugins: [
     [
       'expo-audio',

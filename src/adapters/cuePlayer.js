@@ -19,9 +19,13 @@ const HAPTIC_PLAYERS = {
 export function createCuePlayer() {
   const audioPlayerByCue = {};
 
-  // iOS rejects duckOthers unless playsInSilentMode is set.
+  // iOS rejects duckOthers unless playsInSilentMode is set. Walk cues play with the screen locked.
   function enableDucking() {
-    return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    return setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'duckOthers',
+    });
   }
 
   return {

@@ -82,6 +82,7 @@ describe('cuePlayer', () => {
 
     expect(Audio.setAudioModeAsync).toHaveBeenCalledWith({
       playsInSilentMode: true,
+      shouldPlayInBackground: true,
       interruptionMode: 'duckOthers',
     });
   });
