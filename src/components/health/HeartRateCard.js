@@ -1,0 +1,88 @@
+// Resting heart rate over 7, 30 or 90 days.
+import { extent } from 'd3-array';
+import { useState } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { calculateAverageBpm } from '../../domain/health/heartRate';
+import { useDateLabels } from '../../hooks/useDateLabels';
+import { useHeartRateDays } from '../../hooks/useHealth';
+import LineChart from '../charts/LineChart';
+import { Chip, SegmentedControl } from '../common';
+import ChartReadout from './ChartReadout';
+import EmptyPeriodState from './EmptyPeriodState';
+import MetricCard from './MetricCard';
+import MetricContent from './MetricContent';
+import NoSamplesState from './NoSamplesState';
+
+const DAY_COUNTS = [7, 30, 90];
+
+function hasReading({ bpm }) {
+  return bpm !== null;
+}
+
+function HeartRateChart({ days }) {
+  const { t, formatNumber } = useLocale();
+  const { formatRelativeDate } = useDateLabels();
+  const [selectedDate, setSelectedDate] = useState(null);
+  const shownDay = days.find(({ date }) => date === selectedDate) ?? days.findLast(hasReading);
+  if (!shownDay) return <EmptyPeriodState metric="heartRate" />;
+
+  const average = calculateAverageBpm(days);
+  const [min, max] = extent(days, ({ bpm }) => bpm);
+
+  return (
+    <>
+      <ChartReadout
+        value={formatNumber(shownDay.bpm)}
+        unit={t('health.heartRate.unit')}
+        caption={formatRelativeDate(shownDay.date)}
+        testID="heart-rate-readout"
+      >
+        <Chip label={t('health.average', { value: average })} />
+      </ChartReadout>
+      <LineChart
+        height={120}
+        range={{ startDate: days[0].date, endDate: days.at(-1).date }}
+        series={[
+          {
+            points: days.map(({ date, bpm }) => ({ date, value: bpm })),
+            color: 'red',
+            hasArea: true,
+            hasDots: days.length === DAY_COUNTS[0],
+          },
+        ]}
+        summary={t('health.heartRate.summary', { average, min, max })}
+        selectedDate={selectedDate}
+        onSelect={setSelectedDate}
+        testID="heart-rate-chart"
+      />
+    </>
+  );
+}
+
+export default function HeartRateCard() {
+  const { t } = useLocale();
+  const query = useHeartRateDays();
+  const [dayCount, setDayCount] = useState(30);
+  const options = DAY_COUNTS.map((count) => ({
+    value: count,
+    label: t('common.days', { count }),
+    testID: `heart-rate-period-${count}`,
+  }));
+
+  return (
+    <MetricCard metric="heartRate" testID="heart-rate-card">
+      <MetricContent metric="heartRate" query={query}>
+        {(days) =>
+          days.some(hasReading) ? (
+            <>
+              <SegmentedControl options={options} value={dayCount} onChange={setDayCount} />
+              <HeartRateChart key={dayCount} days={days.slice(-dayCount)} />
+            </>
+          ) : (
+            <NoSamplesState metric="heartRate" />
+          )
+        }
+      </MetricContent>
+    </MetricCard>
+  );
+}

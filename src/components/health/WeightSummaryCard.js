@@ -1,0 +1,55 @@
+// The weight card of the Health tab: the recent trend, the plan's target line and a way to Weight.
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '../../context/LocaleContext';
+import { chooseWeightPeriod } from '../../domain/weight/weightHistory';
+import { useToday } from '../../hooks/useClock';
+import { useWeightHistory } from '../../hooks/useHealth';
+import { useWeightPlan } from '../../hooks/useWeight';
+import { Button } from '../common';
+import NoWeightState from '../weight/NoWeightState';
+import TargetProgress from '../weight/TargetProgress';
+import WeightTrendChart from '../weight/WeightTrendChart';
+import MetricCard from './MetricCard';
+import MetricContent from './MetricContent';
+
+function WeightSummary({ days }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { data: plan } = useWeightPlan();
+  const activePlan = plan?.state === 'active' ? plan : null;
+
+  return (
+    <>
+      <WeightTrendChart
+        days={days}
+        period={chooseWeightPeriod(days, today)}
+        targetKg={activePlan?.targetKg}
+        height={132}
+        testID="weight-summary"
+      />
+      {activePlan && <TargetProgress plan={activePlan} currentKg={days.at(-1).kg} />}
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('weight.openDetails')}
+        onPress={() => navigation.navigate('Weight')}
+        testID="weight-details"
+      />
+    </>
+  );
+}
+
+export default function WeightSummaryCard({ onAddWeight }) {
+  const query = useWeightHistory();
+
+  return (
+    <MetricCard metric="weight" testID="weight-card">
+      <MetricContent metric="weight" query={query}>
+        {({ days }) =>
+          days.length > 0 ? <WeightSummary days={days} /> : <NoWeightState onAdd={onAddWeight} />
+        }
+      </MetricContent>
+    </MetricCard>
+  );
+}

@@ -1,0 +1,18 @@
+// Shows `children(history)` once the weights are read. Readable weights are shown even while step
+// access is locked.
+import { useActivityState } from '../../hooks/useActivity';
+import { useWeightHistory } from '../../hooks/useHealth';
+import LockedHealthState from '../health/LockedHealthState';
+import MetricContent from '../health/MetricContent';
+
+export default function WeightGate({ children }) {
+  const query = useWeightHistory();
+  const isLocked = useActivityState() === 'locked';
+
+  if (isLocked && !query.data?.entries.length) return <LockedHealthState />;
+  return (
+    <MetricContent metric="weight" query={query}>
+      {children}
+    </MetricContent>
+  );
+}

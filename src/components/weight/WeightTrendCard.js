@@ -1,0 +1,36 @@
+// The chart of the Weight screen with its choice of period.
+import { useState } from 'react';
+import { useLocale } from '../../context/LocaleContext';
+import { chooseWeightPeriod, WEIGHT_PERIODS } from '../../domain/weight/weightHistory';
+import { useToday } from '../../hooks/useClock';
+import { Card, SegmentedControl } from '../common';
+import WeightTrendChart from './WeightTrendChart';
+
+export default function WeightTrendCard({ days }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const [selectedPeriod, setSelectedPeriod] = useState(null);
+  const period = selectedPeriod ?? chooseWeightPeriod(days, today);
+
+  return (
+    <Card latticeColor="cyan">
+      <WeightTrendChart
+        key={`${period} ${days.length}`}
+        days={days}
+        period={period}
+        height={168}
+        readoutVariant="counter"
+        testID="weight-trend"
+      />
+      <SegmentedControl
+        options={WEIGHT_PERIODS.map((value) => ({
+          value,
+          label: t(`health.periods.${value}`, { monthCount: 3 }),
+          testID: `weight-period-${value}`,
+        }))}
+        value={period}
+        onChange={setSelectedPeriod}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+// Daily resting heart rates.
+import { mean, rollup } from 'd3-array';
+import { listDates, toLocalDate } from '../dates';
+
+/** Ignores entries whose bpm is null. Returns undefined when no entry has a value. */
+export function calculateAverageBpm(entries) {
+  return mean(entries, ({ bpm }) => bpm);
+}
+
+/** Returns { date, bpm } for each date of `range`. A date without a sample has a null bpm. */
+export function buildHeartRateDays(samples, range) {
+  const bpmByDate = rollup(
+    samples.filter(({ bpm }) => bpm > 0),
+    calculateAverageBpm,
+    ({ time }) => toLocalDate(time),
+  );
+  return listDates(range).map((date) => ({ date, bpm: bpmByDate.get(date) ?? null }));
+}

@@ -1,0 +1,80 @@
+// The weight plan: a request for a first weight, the form, or the plan's progress.
+import { useState } from 'react';
+import {
+  EmptyState,
+  QueryContent,
+  Screen,
+  SkeletonBlock,
+  StackHeader,
+} from '../../components/common';
+import PlanForm from '../../components/weight/PlanForm';
+import PlanOverview from '../../components/weight/PlanOverview';
+import WeightGate from '../../components/weight/WeightGate';
+import WeightSheet from '../../components/weight/WeightSheet';
+import { useLocale } from '../../context/LocaleContext';
+import { useWeightHistory } from '../../hooks/useHealth';
+import { useWeightPlan } from '../../hooks/useWeight';
+
+export default function WeightPlanScreen() {
+  const { t } = useLocale();
+  const days = useWeightHistory().data?.days ?? [];
+  const planQuery = useWeightPlan();
+  const plan = planQuery.data;
+  const [isEditing, setIsEditing] = useState(false);
+  const [isAddingWeight, setIsAddingWeight] = useState(false);
+  const handleAddWeight = () => setIsAddingWeight(true);
+  const header = <StackHeader title={t('weight.plan.title')} />;
+
+  function renderWeightRequest() {
+    return (
+      <EmptyState
+        icon="scale-outline"
+        color="cyan"
+        title={t('weight.plan.needsWeight.title')}
+        message={t('weight.plan.needsWeight.message')}
+        actionLabel={t('weight.add')}
+        onAction={handleAddWeight}
+        testID="plan-needs-weight"
+      />
+    );
+  }
+
+  function renderScreen() {
+    if (days.length === 0 || plan === undefined) {
+      return (
+        <Screen header={header}>
+          <QueryContent query={planQuery} skeleton={<SkeletonBlock height={220} radius="card" />}>
+            {() => <WeightGate>{renderWeightRequest}</WeightGate>}
+          </QueryContent>
+        </Screen>
+      );
+    }
+    if (isEditing || plan === null || plan.state === 'stopped') {
+      return (
+        <PlanForm
+          header={header}
+          latestDay={days.at(-1)}
+          previousPlan={plan}
+          onAddWeight={handleAddWeight}
+          onStarted={() => setIsEditing(false)}
+        />
+      );
+    }
+    return (
+      <PlanOverview
+        header={header}
+        plan={plan}
+        days={days}
+        onAddWeight={handleAddWeight}
+        onEdit={() => setIsEditing(true)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderScreen()}
+      {isAddingWeight && <WeightSheet onClose={() => setIsAddingWeight(false)} />}
+    </>
+  );
+}

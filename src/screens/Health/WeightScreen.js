@@ -1,0 +1,85 @@
+// The weight chart, the plan and every entry.
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button, Card, Screen, SectionHeader, StackHeader } from '../../components/common';
+import NoWeightState from '../../components/weight/NoWeightState';
+import PlanLinkCard from '../../components/weight/PlanLinkCard';
+import WeightEntryRow from '../../components/weight/WeightEntryRow';
+import WeightGate from '../../components/weight/WeightGate';
+import WeightSheet from '../../components/weight/WeightSheet';
+import WeightTrendCard from '../../components/weight/WeightTrendCard';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useAction } from '../../hooks/useAction';
+import { useSampleRefresh, useWeightHistory } from '../../hooks/useHealth';
+
+function WeightOverview({ history: { days, entries } }) {
+  const { t, formatNumber } = useLocale();
+
+  if (entries.length === 0) {
+    return (
+      <>
+        <Card latticeColor="cyan">
+          <NoWeightState />
+        </Card>
+        <PlanLinkCard />
+      </>
+    );
+  }
+  return (
+    <>
+      <WeightTrendCard days={days} />
+      <PlanLinkCard currentKg={entries[0].kg} />
+      <SectionHeader title={t('weight.entries')} detail={formatNumber(entries.length)} />
+    </>
+  );
+}
+
+export default function WeightScreen() {
+  const { t } = useLocale();
+  const entries = useWeightHistory().data?.entries ?? [];
+  const refresh = useAction(useSampleRefresh('weight').refreshSamples);
+  // null while closed, {} for a new weight and { storedEntry } for an edit.
+  const [sheet, setSheet] = useState(null);
+
+  const addButton = (
+    <Button icon="add" label={t('weight.add')} onPress={() => setSheet({})} testID="weight-add" />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title={t('health.weight.title')} />}
+      footer={addButton}
+    >
+      <FlatList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        refreshing={refresh.isPending}
+        onRefresh={refresh.run}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.overview}>
+            <WeightGate>{(history) => <WeightOverview history={history} />}</WeightGate>
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <WeightEntryRow
+            entry={item}
+            previousKg={entries[index + 1]?.kg}
+            onEdit={() => setSheet({ storedEntry: item })}
+          />
+        )}
+        testID="weight-list"
+      />
+      {sheet && <WeightSheet storedEntry={sheet.storedEntry} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
+  overview: { gap: spacing.md, marginBottom: spacing.md },
+});
