@@ -29,7 +29,7 @@ function formatInscription({ kind, threshold }, hijriYear, locale) {
   }
 }
 
-function getEarnedColors({ key, kind, tier }) {
+export function getMedalColors({ key, kind, tier }) {
   return {
     metal: MEDAL_METALS[tier],
     enamel: MEDAL_ENAMELS[kind === 'seasonal' ? key : kind],
@@ -41,7 +41,7 @@ export default memo(function BadgeMedal({ badgeKey, size, isLocked = false, hijr
   const badge = getBadge(badgeKey);
   const inscription = formatInscription(badge, hijriYear, useLocale());
   const lockedColors = LOCKED_MEDAL_COLORS[useTheme().isDark ? 'dark' : 'light'];
-  const { metal, enamel, glyph } = isLocked ? lockedColors : getEarnedColors(badge);
+  const { metal, enamel, glyph } = isLocked ? lockedColors : getMedalColors(badge);
 
   return (
     <MedalShape

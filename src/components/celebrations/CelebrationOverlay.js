@@ -1,17 +1,32 @@
-// The full-screen frame of a celebration: an emblem that springs in, a title and a dismiss button.
+// The full-screen frame of a celebration: an emblem that springs in over confetti, a title and a
+// dismiss button.
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import RadialGlow from '../badges/RadialGlow';
 import { AppText, Button, Screen, StarLattice } from '../common';
+import ConfettiBurst from './ConfettiBurst';
 
 const SPRING_CONFIG = { duration: 600, dampingRatio: 0.6 };
 
-export default function CelebrationOverlay({ color, emblem, title, onDismiss, children }) {
+/** `color` is a key of `colors`. `glowColor` is a colour value, and defaults to that of `color`. */
+export default function CelebrationOverlay({
+  color,
+  glowColor,
+  animationName,
+  emblem,
+  overline,
+  title,
+  onDismiss,
+  children,
+}) {
   const { t } = useLocale();
+  const { colors } = useTheme();
   const { cues } = useServices();
   const scale = useSharedValue(0.5);
   const emblemStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -31,10 +46,21 @@ export default function CelebrationOverlay({ color, emblem, title, onDismiss, ch
           <Button label={t('common.continue')} onPress={onDismiss} testID="celebration-dismiss" />
         }
       >
-        <Animated.View style={[styles.emblem, emblemStyle]}>{emblem}</Animated.View>
-        <AppText variant="title" role="heading" align="center">
-          {title}
-        </AppText>
+        <View style={styles.emblem}>
+          <RadialGlow color={glowColor ?? colors[color]} size={420} hasRays />
+          <ConfettiBurst name={animationName} />
+          <Animated.View style={emblemStyle}>{emblem}</Animated.View>
+        </View>
+        <View>
+          {overline && (
+            <AppText variant="cardTitle" color={color} align="center">
+              {overline}
+            </AppText>
+          )}
+          <AppText variant="title" role="heading" align="center">
+            {title}
+          </AppText>
+        </View>
         {children}
       </Screen>
     </View>
@@ -42,6 +68,6 @@ export default function CelebrationOverlay({ color, emblem, title, onDismiss, ch
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', justifyContent: 'center' },
-  emblem: { marginVertical: spacing.lg },
+  content: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  emblem: { alignItems: 'center', justifyContent: 'center', marginVertical: spacing.lg },
 });

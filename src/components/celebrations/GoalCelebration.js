@@ -10,6 +10,7 @@ export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
   return (
     <CelebrationOverlay
       color="accent"
+      animationName="goal"
       title={t('today.celebration.title')}
       onDismiss={onDismiss}
       emblem={

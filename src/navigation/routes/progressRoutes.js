@@ -1,1 +1,10 @@
-export const PROGRESS_ROUTES = [];
+export const PROGRESS_ROUTES = [
+  {
+    name: 'BadgeDetail',
+    getComponent: () => require('../../screens/Badges/BadgeDetailScreen').default,
+  },
+  {
+    name: 'Challenges',
+    getComponent: () => require('../../screens/Badges/ChallengesScreen').default,
+  },
+];

@@ -1,11 +1,12 @@
-import { createCelebrationService, selectVisibleCelebration } from '../celebrationService';
+import { startServices } from '../../../test/startServices';
+import { selectVisibleCelebration } from '../celebrationService';
 
 function getVisibleCelebration(celebrations) {
   return selectVisibleCelebration(celebrations.store.getState());
 }
 
-test('shows the next celebration after the first is dismissed', () => {
-  const celebrations = createCelebrationService();
+test('shows the next celebration after the first is dismissed', async () => {
+  const { celebrations } = (await startServices()).services;
   celebrations.enqueueCelebration({ type: 'goal' });
   celebrations.enqueueCelebration({ type: 'level' });
 
@@ -14,8 +15,8 @@ test('shows the next celebration after the first is dismissed', () => {
   expect(getVisibleCelebration(celebrations)).toEqual({ type: 'level' });
 });
 
-test('shows nothing while suspended', () => {
-  const celebrations = createCelebrationService();
+test('shows nothing while suspended', async () => {
+  const { celebrations } = (await startServices()).services;
   celebrations.suspendCelebrations();
 
   celebrations.enqueueCelebration({ type: 'goal' });
@@ -23,12 +24,24 @@ test('shows nothing while suspended', () => {
   expect(getVisibleCelebration(celebrations)).toBeUndefined();
 });
 
-test('shows a queued celebration when the suspension ends', () => {
-  const celebrations = createCelebrationService();
+test('shows a queued celebration when the suspension ends', async () => {
+  const { celebrations } = (await startServices()).services;
   const resumeCelebrations = celebrations.suspendCelebrations();
   celebrations.enqueueCelebration({ type: 'goal' });
 
   resumeCelebrations();
 
   expect(getVisibleCelebration(celebrations)).toEqual({ type: 'goal' });
+});
+
+test('calls onShow only when the app returns to the foreground', async () => {
+  const { services, controls } = await startServices();
+  const onShow = jest.fn();
+  controls.setAppState('background');
+  services.celebrations.enqueueCelebration({ type: 'level', onShow });
+  expect(onShow).not.toHaveBeenCalled();
+
+  controls.setAppState('active');
+
+  expect(onShow).toHaveBeenCalledTimes(1);
 });

@@ -1,0 +1,65 @@
+// Every badge in sections: a tile for each award, and a locked tile for a badge without one.
+import { group } from 'd3-array';
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { listBadgesOfKind } from '../../domain/badges/definitions';
+import { SectionHeader } from '../common';
+import BadgeTile from './BadgeTile';
+
+const KINDS_BY_SECTION = {
+  consistency: ['streak', 'goalDays'],
+  distance: ['distance', 'walks'],
+  seasons: ['seasonal'],
+  records: ['daySteps', 'record'],
+  challenges: ['challenges'],
+  workouts: ['workouts', 'plans'],
+};
+
+function BadgeSection({ name, awardsByKey, isMedalDeferred }) {
+  const { t } = useLocale();
+  const badges = KINDS_BY_SECTION[name].flatMap(listBadgesOfKind);
+  const earnedCount = badges.filter(({ key }) => awardsByKey.has(key)).length;
+  const tiles = badges.flatMap(
+    (badge) => awardsByKey.get(badge.key)?.map((award) => ({ badge, award })) ?? { badge },
+  );
+
+  return (
+    <>
+      <SectionHeader
+        title={t(`badges.sections.${name}`)}
+        detail={t('badges.fraction', { value: earnedCount, target: badges.length })}
+      />
+      <View style={styles.tiles}>
+        {tiles.map(({ badge, award }) => (
+          <BadgeTile
+            key={award?.id ?? badge.key}
+            badge={badge}
+            award={award}
+            isMedalDeferred={isMedalDeferred}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export default function BadgeGrid({ awards }) {
+  const awardsByKey = group(awards, (award) => award.badgeKey);
+  // Only the first section fits on the screen, so the other medals wait for a background render.
+  const isFirstRender = useDeferredValue(false, true);
+
+  return Object.keys(KINDS_BY_SECTION).map((name, index) => (
+    <BadgeSection
+      key={name}
+      name={name}
+      awardsByKey={awardsByKey}
+      isMedalDeferred={isFirstRender && index > 0}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+});

@@ -1,0 +1,69 @@
+// A cell of the badge grid: the medal and title, then the date earned or the progress so far.
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { getProgressRatio } from '../../domain/badges/badgeProgress';
+import { getBadgeTitle } from '../../domain/badges/definitions';
+import { useBadgeTotals } from '../../hooks/useBadges';
+import { AppText, ProgressBar, Touchable } from '../common';
+import BadgeMedal from './BadgeMedal';
+import { formatAwardTitle } from './badgeText';
+
+export const TILE_MEDAL_SIZE = 80;
+
+/** Without `award` the badge is locked. While `isMedalDeferred`, the medal's space stays empty. */
+export default memo(function BadgeTile({ badge, award, isMedalDeferred }) {
+  const locale = useLocale();
+  const { t, language, formatFullDate, formatPercent } = locale;
+  const navigation = useNavigation();
+  const title = getBadgeTitle(badge.key, language);
+  // Whole percentages, so that most pedometer events render no tile.
+  const percent = useBadgeTotals((totals) =>
+    award ? 100 : Math.floor(getProgressRatio(badge, totals) * 100),
+  );
+  const label = award
+    ? t('badges.earnedLabel', {
+        title: formatAwardTitle(award, locale),
+        date: formatFullDate(award.date),
+      })
+    : t('badges.lockedLabel', { title, percent: formatPercent(percent) });
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => navigation.navigate('BadgeDetail', { badgeKey: badge.key })}
+      style={styles.tile}
+      testID={`${award ? 'earned' : 'locked'}-badge-${badge.key}`}
+    >
+      <View style={styles.medal}>
+        {!isMedalDeferred && (
+          <BadgeMedal
+            badgeKey={badge.key}
+            size={TILE_MEDAL_SIZE}
+            isLocked={!award}
+            hijriYear={award?.hijriYear}
+          />
+        )}
+      </View>
+      <AppText variant="label" align="center" color={award ? 'onSurface' : 'onSurfaceVariant'}>
+        {title}
+      </AppText>
+      {award && (
+        <AppText variant="label" weight="regular" align="center" color="onSurfaceVariant">
+          {formatFullDate(award.date)}
+        </AppText>
+      )}
+      {!award && percent > 0 && (
+        <ProgressBar progress={percent / 100} color="onSurfaceVariant" style={styles.bar} />
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { width: '33.33%', alignItems: 'center', paddingHorizontal: spacing.xxs },
+  medal: { height: TILE_MEDAL_SIZE, marginBottom: spacing.sm },
+  bar: { width: 56, marginTop: 6 },
+});

@@ -1,0 +1,97 @@
+// The current weekly and monthly challenges, then past results. Results stay visible while the
+// health store is locked or unreadable.
+import { FlatList, StyleSheet, View } from 'react-native';
+import ActivityGate from '../../components/activity/ActivityGate';
+import ChallengeResultRow from '../../components/challenges/ChallengeResultRow';
+import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCard';
+import {
+  EmptyState,
+  Notice,
+  QueryContent,
+  Screen,
+  SectionHeader,
+  SkeletonBlock,
+  StackHeader,
+} from '../../components/common';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useChallengesQuery } from '../../hooks/useChallenges';
+import { useToday } from '../../hooks/useClock';
+
+const CARDS_SKELETON = (
+  <>
+    <SkeletonBlock height={230} radius="card" />
+    <SkeletonBlock height={230} radius="card" />
+  </>
+);
+
+export default function ChallengesScreen() {
+  const { t } = useLocale();
+  const today = useToday();
+  const challengesQuery = useChallengesQuery();
+
+  function renderChallenges(challenges) {
+    const results = challenges.filter(
+      ({ state, endDate }) => state !== 'active' && endDate < today,
+    );
+    const wonCount = results.filter(({ state }) => state === 'won').length;
+    const summary = t('challenges.results.summary', { wonCount, totalCount: results.length });
+
+    const header = (
+      <View style={styles.stack}>
+        {challengesQuery.isError && (
+          <Notice
+            message={t('challenges.updateFailed')}
+            actionLabel={t('common.retry')}
+            onAction={challengesQuery.refetch}
+          />
+        )}
+        <ActivityGate skeleton={CARDS_SKELETON}>
+          <CurrentChallengeCard period="week" targetTestID="weekly-target" />
+          <CurrentChallengeCard period="month" targetTestID="monthly-target" />
+        </ActivityGate>
+        <SectionHeader
+          title={t('challenges.results.title')}
+          detail={results.length > 0 && summary}
+        />
+      </View>
+    );
+
+    return (
+      <FlatList
+        data={results}
+        renderItem={({ item }) => <ChallengeResultRow challenge={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="podium"
+            color="onSurfaceVariant"
+            title={t('challenges.results.emptyTitle')}
+            message={t('challenges.results.emptyMessage')}
+          />
+        }
+        windowSize={5}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.list}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('challenges.title')} />}
+      isScrollable={false}
+      contentStyle={styles.content}
+    >
+      <QueryContent query={challengesQuery} skeleton={CARDS_SKELETON}>
+        {renderChallenges}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  stack: { gap: spacing.md },
+  list: { gap: spacing.sm, paddingBottom: spacing.lg },
+});
