@@ -1,3 +1,5 @@
-export function createFakeWatchConnectivity() {
-  return {};
+// Records the latest snapshot as watchSnapshot.
+
+export function createFakeWatchConnectivity({ fakeStore }) {
+  return { sendSnapshot: async (watchSnapshot) => fakeStore.setState({ watchSnapshot }) };
 }
