@@ -1,7 +1,7 @@
 // A bottom sheet sized to its content, with a pinned `footer`. Mount it to show it. While
-// `isDirty`, closing asks first.
+// `isDirty`, closing asks first. `onOpen` is called once, when the opening animation ends.
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../constants/theme';
@@ -20,13 +20,28 @@ function SheetFooter(footerProps) {
   return <BottomSheetFooter {...footerProps}>{useContext(FooterContext)}</BottomSheetFooter>;
 }
 
-export default function Sheet({ title, subtitle, footer, isDirty = false, onClose, children }) {
+export default function Sheet({
+  title,
+  subtitle,
+  footer,
+  isDirty = false,
+  onOpen,
+  onClose,
+  children,
+}) {
   const styles = useStyles(createStyles);
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const hasOpenedRef = useRef(false);
   const requestClose = isDirty ? () => setIsConfirmingClose(true) : onClose;
+
+  function handleIndexChange(index) {
+    if (index !== 0 || hasOpenedRef.current) return;
+    hasOpenedRef.current = true;
+    onOpen?.();
+  }
 
   const footerView = (
     <View
@@ -47,6 +62,7 @@ export default function Sheet({ title, subtitle, footer, isDirty = false, onClos
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
           footerComponent={SheetFooter}
+          onChange={handleIndexChange}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
