@@ -1,7 +1,9 @@
 // A map that never has tiles.
-import RouteGrid from '../../src/components/map/RouteGrid';
 
 export default function FakeMapView({ renderOverlay, ...mapProps }) {
+  // Required on render, because the logic tests create the fakes without React Native.
+  const { default: RouteGrid } = require('../../src/components/map/RouteGrid');
+
   return (
     <>
       <RouteGrid {...mapProps} />
