@@ -1,3 +1,66 @@
-export default function TodayRamadanCard() {
-  return null;
+// From a week before Ramadan to its end: the offer of Ramadan mode, or its calendar once it is on.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { isRamadanSeason } from '../../domain/ramadan/ramadanCalendar';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
+import { useRamadan } from '../../hooks/useRamadan';
+import { AppText, Button, Card, Divider, Row } from '../common';
+import RingCalendar from '../history/RingCalendar';
+import RamadanHeading from './RamadanHeading';
+import RamadanPlanRow from './RamadanPlanRow';
+
+function RamadanOffer({ ramadan, onAccept }) {
+  const { t } = useLocale();
+  const dismissal = useAction(useServices().ramadan.dismissOffer);
+
+  return (
+    <Card latticeColor="amber" testID="ramadan-offer">
+      <RamadanHeading ramadan={ramadan} />
+      <AppText>{t('ramadan.offer.message')}</AppText>
+      <Row isWrapping>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('ramadan.offer.accept')}
+          onPress={onAccept}
+          style={styles.action}
+          testID="ramadan-offer-accept"
+        />
+        <Button
+          isCompact
+          variant="text"
+          label={t('ramadan.offer.dismiss')}
+          onPress={dismissal.run}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
 }
+
+export default function TodayRamadanCard() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { ramadan, openPeriod, isOfferDismissed } = useRamadan();
+  const openRamadanMode = () => navigation.navigate('RamadanMode');
+
+  if (!isRamadanSeason(ramadan, today)) return null;
+  if (!openPeriod) {
+    return !isOfferDismissed && <RamadanOffer ramadan={ramadan} onAccept={openRamadanMode} />;
+  }
+  return (
+    <Card latticeColor="amber" testID="ramadan-calendar">
+      <RamadanHeading ramadan={ramadan} onPress={openRamadanMode} testID="ramadan-edit" />
+      {today >= ramadan.startDate && <RingCalendar range={ramadan} color="amber" />}
+      <Divider />
+      <RamadanPlanRow />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

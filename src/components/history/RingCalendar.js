@@ -1,0 +1,68 @@
+// A month of small rings. Each day opens Day Detail.
+import { StyleSheet, View } from 'react-native';
+import { addOpacity, radii, sizes } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useDaySummary } from '../../hooks/useActivity';
+import { useToday } from '../../hooks/useClock';
+import DayButton from '../activity/DayButton';
+import MiniRing from '../charts/MiniRing';
+import { AppText, Icon } from '../common';
+import MonthGrid from './MonthGrid';
+
+const RING_SIZE = 36;
+const RING_STROKE_WIDTH = 3;
+
+function RingDay({ date, dayNumber, color }) {
+  const { colors } = useTheme();
+  const { formatDigits } = useLocale();
+  const today = useToday();
+  const day = useDaySummary(date);
+  const restingColor = day.goalMet ? 'onSurface' : 'onSurfaceVariant';
+  const contentColor = date === today ? 'background' : restingColor;
+
+  return (
+    <DayButton day={day} style={styles.day}>
+      <MiniRing
+        size={RING_SIZE}
+        strokeWidth={date > today ? 1 : RING_STROKE_WIDTH}
+        color={color}
+        progress={day.goalMet ? 1 : day.steps / day.stepGoal}
+      >
+        {day.goalMet && (
+          <View style={[styles.goalFill, { backgroundColor: addOpacity(colors[color], 0.2) }]} />
+        )}
+        <View style={[styles.center, date === today && { backgroundColor: colors.onSurface }]}>
+          {day.isRestDay && !day.goalMet ? (
+            <Icon name="cafe" size={14} color={contentColor} />
+          ) : (
+            <AppText variant="label" color={contentColor} align="center" isFixedSize>
+              {formatDigits(dayNumber)}
+            </AppText>
+          )}
+        </View>
+      </MiniRing>
+    </DayButton>
+  );
+}
+
+export default function RingCalendar({ range, color = 'accent' }) {
+  return (
+    <MonthGrid
+      range={range}
+      renderDay={(date, dayNumber) => <RingDay date={date} dayNumber={dayNumber} color={color} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },
+  goalFill: { position: 'absolute', inset: 0, borderRadius: radii.round },
+  center: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 24,
+    height: 24,
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,38 @@
+// Chooses among the recent weeks or the years that have steps. History reaches older weeks.
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../context/LocaleContext';
+import { formatPeriodName } from '../../i18n/periodFormatters';
+import { ChoiceTile, Row, Sheet } from '../common';
+
+const MAX_WEEK_COUNT = 8;
+
+export default function PeriodPickerSheet({ period, ranges, selectedRange, onSelect, onClose }) {
+  const locale = useLocale();
+  const isTruncated = period === 'week' && ranges.length > MAX_WEEK_COUNT;
+
+  return (
+    <Sheet
+      title={locale.t('stories.choosePeriod')}
+      subtitle={isTruncated && locale.t('stories.olderWeeks')}
+      onClose={onClose}
+    >
+      <Row role="radiogroup" isWrapping style={styles.options}>
+        {(isTruncated ? ranges.slice(0, MAX_WEEK_COUNT) : ranges).map((range) => (
+          <ChoiceTile
+            key={range.startDate}
+            label={formatPeriodName(locale, period, range)}
+            isSelected={range.startDate === selectedRange.startDate}
+            onPress={() => onSelect(range)}
+            style={styles.option}
+            testID={`story-period-${range.startDate}`}
+          />
+        ))}
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { alignItems: 'stretch' },
+  option: { flexGrow: 1, flexBasis: '40%' },
+});

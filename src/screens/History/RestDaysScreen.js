@@ -1,0 +1,95 @@
+// Marks rest days. Every change is stored at once.
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  Card,
+  ListRow,
+  ProgressBar,
+  Row,
+  Screen,
+  SectionHeader,
+  StackHeader,
+} from '../../components/common';
+import RestDayCalendar from '../../components/history/RestDayCalendar';
+import { useLocale } from '../../context/LocaleContext';
+import { useToast } from '../../context/ToastContext';
+import { addDaysToDate, listDates } from '../../domain/dates';
+import {
+  addRestDates,
+  listEditableRestDates,
+  MAX_REST_DAY_COUNT,
+  removeRestDates,
+} from '../../domain/history/restDays';
+import { useToday } from '../../hooks/useClock';
+import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
+
+const PRESET_DAY_COUNTS = [3, 7, 14];
+
+export default function RestDaysScreen() {
+  const { t } = useLocale();
+  const showToast = useToast();
+  const today = useToday();
+  const { restDates } = useSettings();
+  const update = useSettingsUpdate();
+  const markedCount = listEditableRestDates(restDates, today).length;
+  const futureDates = restDates.filter((date) => date > today);
+
+  function addDates(dates) {
+    const nextDates = addRestDates(restDates, dates, today);
+    if (nextDates) update.run({ restDates: nextDates });
+    else showToast(t('history.restDays.limit', { max: MAX_REST_DAY_COUNT }), { isError: true });
+  }
+
+  function removeDates(dates) {
+    update.run({ restDates: removeRestDates(restDates, dates, today) });
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('history.restDays.title')} />}>
+      <Card latticeColor="cyan">
+        <ListRow
+          icon="cafe"
+          iconColor="cyan"
+          title={t('history.restDays.hint')}
+          subtitle={t('history.restDays.explanation')}
+        />
+        <ProgressBar progress={markedCount / MAX_REST_DAY_COUNT} color="cyan" />
+        <AppText variant="caption" weight="bold" aria-live="polite" testID="rest-day-count">
+          {t('history.restDays.marked', { marked: markedCount, max: MAX_REST_DAY_COUNT })}
+        </AppText>
+      </Card>
+      <RestDayCalendar
+        restDates={restDates}
+        onToggleDate={(date) => (restDates.includes(date) ? removeDates([date]) : addDates([date]))}
+      />
+      <SectionHeader title={t('history.restDays.presets')} />
+      <Row isWrapping>
+        {PRESET_DAY_COUNTS.map((count) => (
+          <Button
+            key={count}
+            isCompact
+            variant="secondary"
+            label={t('common.days', { count })}
+            onPress={() =>
+              addDates(listDates({ startDate: today, endDate: addDaysToDate(today, count - 1) }))
+            }
+            style={styles.preset}
+            testID={`rest-preset-${count}`}
+          />
+        ))}
+      </Row>
+      {futureDates.length > 0 && (
+        <Button
+          variant="text"
+          label={t('history.restDays.clear')}
+          onPress={() => removeDates(futureDates)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1 },
+});
