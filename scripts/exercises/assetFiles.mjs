@@ -3,7 +3,7 @@ import { createDotLottie, createLottie } from './lottieWriter.mjs';
 import { EXERCISES, PORTRAIT } from './poses/index.mjs';
 import { solvePose } from './rig.mjs';
 import { createScene, SEXES } from './scene.mjs';
-import { createSvg } from './svgWriter.mjs';
+import { createSvg, expandToSquare } from './svgWriter.mjs';
 import { sampleFrames } from './timeline.mjs';
 
 // Android names a bundled resource without its extension, so the two base names must differ.
@@ -12,7 +12,9 @@ const getAnimationName = (key, sex) => `${key}-${sex}.lottie`;
 
 function createStill(exercise, sex) {
   const skeleton = solvePose(exercise.still, exercise.view);
-  return createSvg(createScene(exercise, sex, [skeleton]), skeleton);
+  const props = [...exercise.props, ...exercise.stillProps];
+  const { parts, bounds } = createScene({ ...exercise, props }, sex, [skeleton]);
+  return createSvg({ parts, bounds: expandToSquare(bounds) }, skeleton);
 }
 
 export function createExerciseFiles(exerciseKey) {
@@ -31,9 +33,10 @@ export function createExerciseFiles(exerciseKey) {
 }
 
 export function createPortraitFiles() {
+  const skeleton = solvePose(PORTRAIT.still, PORTRAIT.view);
   return SEXES.map((sex) => ({
     fileName: getStillName('portrait', sex),
-    content: createStill(PORTRAIT, sex),
+    content: createSvg(createScene(PORTRAIT, sex, [skeleton]), skeleton),
   }));
 }
 

@@ -1,7 +1,9 @@
 // Plane geometry on [x, y] points, with y pointing down and angles in degrees. A rotation is
 // clockwise, as in SVG. A direction is measured from straight down: 90 is +x and 180 is up.
-export const toRadians = (degrees) => (degrees * Math.PI) / 180;
-export const toDegrees = (radians) => (radians * 180) / Math.PI;
+const { cos, sin, PI } = Math;
+
+export const toRadians = (degrees) => (degrees * PI) / 180;
+export const toDegrees = (radians) => (radians * 180) / PI;
 export const clampNumber = (value, min, max) => Math.min(max, Math.max(min, value));
 export const interpolateNumber = (from, to, progress) => from + (to - from) * progress;
 export const roundNumber = (value, digitCount = 1) => Number(value.toFixed(digitCount));
@@ -17,8 +19,8 @@ export function interpolateVector(from, to, progress) {
 }
 
 export function rotatePoint([x, y], rotation) {
-  const sine = Math.sin(toRadians(rotation));
-  const cosine = Math.cos(toRadians(rotation));
+  const sine = sin(toRadians(rotation));
+  const cosine = cos(toRadians(rotation));
   return [x * cosine - y * sine, x * sine + y * cosine];
 }
 

@@ -10,7 +10,7 @@ function getBasis(time) {
 }
 
 /** Evaluates the easing curve with control points (1/3, easing[0]) and (2/3, easing[1]). */
-export function evaluateEasing(easing, time) {
+function evaluateEasing(easing, time) {
   const [first, second, last] = getBasis(time);
   return first * easing[0] + second * easing[1] + last;
 }

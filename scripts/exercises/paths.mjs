@@ -1,6 +1,6 @@
 // Cubic paths in the form that both writers share: { isClosed, vertices }, where each vertex is
 // { point, inTangent, outTangent } and the tangents are relative to the point.
-import { addPoints, interpolateVector, scalePoint, subtractPoints } from './geometry.mjs';
+import { addPoints, scalePoint, subtractPoints } from './geometry.mjs';
 
 // The tangent length of a cubic quarter circle of radius 1.
 const ARC_TANGENT = 0.5523;
@@ -94,12 +94,12 @@ export function listSegments({ isClosed, vertices }) {
   });
 }
 
-function evaluateBezier(controlPoints, progress) {
-  if (controlPoints.length === 1) return controlPoints[0];
-  const reducedPoints = controlPoints
-    .slice(1)
-    .map((point, index) => interpolateVector(controlPoints[index], point, progress));
-  return evaluateBezier(reducedPoints, progress);
+function evaluateBezier([start, firstControl, secondControl, end], progress) {
+  const remainder = 1 - progress;
+  const evaluateAxis = (axis) =>
+    remainder * remainder * (remainder * start[axis] + 3 * progress * firstControl[axis]) +
+    progress * progress * (3 * remainder * secondControl[axis] + progress * end[axis]);
+  return [evaluateAxis(0), evaluateAxis(1)];
 }
 
 export function sampleOutline(path) {

@@ -1,4 +1,5 @@
-// The floor, wall and chair, as world-space shapes in mid tones that show on both themes.
+// The floor, wall, chair and motion arrows, as world-space shapes that show on both themes.
+import { movePoint } from './geometry.mjs';
 import { createEllipse } from './paths.mjs';
 import { fillPath, strokePath } from './shapes.mjs';
 
@@ -59,5 +60,14 @@ export function createChairShapes(frontX, extentSign) {
       [CHAIR_DEPTH + 1, CHAIR_HEIGHT - 5],
     ),
     strokeBar(COLORS.wood, 9, [4.5, seatCenterHeight], rearJoint),
+  ];
+}
+
+/** A motion arrow along `pathData` that ends at `tip` and points in `direction`. */
+export function createArrowShapes(pathData, tip, direction) {
+  const [first, second] = [-145, 145].map((angle) => movePoint(tip, direction + angle, 10));
+  return [
+    strokePath(COLORS.neutral, 2.6, `${pathData} ${tip.join(' ')}`),
+    strokePath(COLORS.neutral, 2.6, `M${first.join(' ')} L${tip.join(' ')} L${second.join(' ')}`),
   ];
 }

@@ -17,11 +17,12 @@ export const LENGTHS = { spine: 88, thigh: 80, shin: 77, upperArm: 54, forearm: 
 export const BALL_OFFSET = [20, 14];
 /** In the side view the far limbs are drawn this far ahead, so that they show behind the near ones. */
 export const FAR_OFFSET_X = 5;
+export const FRONT_HIP_X = 12;
 export const SIDES = [0, 1];
 
 const VIEWS = {
   side: { hipX: 0, shoulderX: 0, farOffsetX: FAR_OFFSET_X, elbowBendSign: -1 },
-  front: { hipX: 12, shoulderX: 27, farOffsetX: 0, elbowBendSign: 1 },
+  front: { hipX: FRONT_HIP_X, shoulderX: 27, farOffsetX: 0, elbowBendSign: 1 },
 };
 
 export const PARENT_BY_BONE = Object.fromEntries([

@@ -1,7 +1,7 @@
 // Combines a character with the props and floor of an exercise, and measures the result.
 import { createFrontViewParts } from './characters/frontView.mjs';
 import { createSideViewParts } from './characters/sideView.mjs';
-import { transformPoint } from './geometry.mjs';
+import { rotatePoint } from './geometry.mjs';
 import { sampleOutline } from './paths.mjs';
 import { createMatShapes, createShadowShapes } from './props.mjs';
 import { resolvePath } from './shapes.mjs';
@@ -26,19 +26,23 @@ function getOutline(path) {
 export function measureBounds(parts, skeletons, topY = -Infinity) {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
 
-  function includePoint([x, y]) {
-    if (y < topY) return;
-    if (x < bounds.minX) bounds.minX = x;
-    if (x > bounds.maxX) bounds.maxX = x;
-    if (y < bounds.minY) bounds.minY = y;
-    if (y > bounds.maxY) bounds.maxY = y;
+  function includeOutline(outline, { position, rotation }) {
+    const [cosine, sine] = rotatePoint([1, 0], rotation);
+    for (const point of outline) {
+      const x = position[0] + point[0] * cosine - point[1] * sine;
+      const y = position[1] + point[0] * sine + point[1] * cosine;
+      if (y < topY) continue;
+      if (x < bounds.minX) bounds.minX = x;
+      if (x > bounds.maxX) bounds.maxX = x;
+      if (y < bounds.minY) bounds.minY = y;
+      if (y > bounds.maxY) bounds.maxY = y;
+    }
   }
 
   for (const skeleton of skeletons) {
     for (const { bone, shapes } of parts) {
       for (const shape of shapes) {
-        const outline = getOutline(resolvePath(shape, skeleton));
-        outline.forEach((point) => includePoint(transformPoint(skeleton.bones[bone], point)));
+        includeOutline(getOutline(resolvePath(shape, skeleton)), skeleton.bones[bone]);
       }
     }
   }

@@ -45,13 +45,19 @@ function formatPart({ bone, shapes }, skeleton) {
   return `<g transform="${transform}">${elements.join('')}</g>`;
 }
 
-/** Returns a square SVG document with the scene's bounds at its centre. */
+/** Returns the smallest square with `bounds` at its centre. */
+export function expandToSquare({ minX, minY, maxX, maxY }) {
+  const halfSize = Math.max(maxX - minX, maxY - minY, MIN_FRAME_SIZE) / 2;
+  const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2];
+  return { minX: x - halfSize, minY: y - halfSize, maxX: x + halfSize, maxY: y + halfSize };
+}
+
 export function createSvg({ parts, bounds: { minX, minY, maxX, maxY } }, skeleton) {
-  const size = Math.ceil(Math.max(maxX - minX, maxY - minY, MIN_FRAME_SIZE)) + 2 * PADDING;
-  const origin = roundPoint([(minX + maxX - size) / 2, (minY + maxY - size) / 2]);
+  const [width, height] = [maxX - minX, maxY - minY].map((size) => Math.round(size) + 2 * PADDING);
+  const origin = roundPoint([minX - PADDING, minY - PADDING]);
   return [
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"`,
-    ` viewBox="${origin.join(' ')} ${size} ${size}">`,
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"`,
+    ` viewBox="${origin.join(' ')} ${width} ${height}">`,
     '<g stroke-linecap="round" stroke-linejoin="round">',
     ...parts.map((part) => formatPart(part, skeleton)),
     '</g></svg>\n',

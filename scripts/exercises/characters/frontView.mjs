@@ -136,8 +136,8 @@ export function createFrontViewParts({ sex, handShape }) {
   const isUpperArm = (part) => part.bone.startsWith('upperArm');
 
   return [
-    ...createBothSides(createFrontShoeParts),
     ...createBothSides(createTrouserParts),
+    ...createBothSides(createFrontShoeParts),
     ...torso,
     ...armParts.filter(isUpperArm),
     ...head,

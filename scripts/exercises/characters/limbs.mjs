@@ -60,7 +60,7 @@ export function createSideShoeParts({ side, colors }) {
           colors.shoeLine,
           'M20 11 L-12 11 Q-13.5 2 -9.5 -6 Q-1 -2.5 7 -7.5 Q12 -1 20 2',
         ),
-        strokePath(colors.sole, 1.8, 'M-5 6 Q3 6 9 1.5'),
+        fillPath(colors.sole, 'M-11.4 1 Q-3 2 0 10 L-11.6 10 Z'),
         fillPath(colors.sole, 'M-12.8 9.6 L20.5 9.6 L20.5 14 L-10 14 Q-13.6 14 -12.8 9.6 Z'),
       ],
     },
@@ -84,7 +84,7 @@ export function createTrouserParts({ side, colors, hipRadius }) {
   const shin = [
     fillPath(
       colors.trousers,
-      `M-13.5 0 C-13.5 -18 13.5 -18 13.5 0 Q13 34 10 65 L8.4 68 L8.2 73.5 L-8.6 73.5 L-8.6 68
+      `M-13.5 0 C-13.5 -18 13.5 -18 13.5 0 Q13 34 10 65 L8.4 68 L8 77 C7 86 -7 86 -8 77 L-8.6 68
       L-10.4 65 C-13 46 -16 22 -13.5 0 Z`,
     ),
   ];

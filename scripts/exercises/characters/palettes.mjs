@@ -1,6 +1,6 @@
 // The colours of each character. `near` and `far` colour the limbs; the far side is darker.
-const NEAR_LEG = { trousers: '#56679A', stripe: '#8293C6', shoe: '#FFFFFF', shoeLine: '#A9B4C6' };
-const FAR_LEG = { trousers: '#3F4D78', shoe: '#B9C2D1', shoeLine: '#8995A9' };
+const NEAR_LEG = { trousers: '#56679A', stripe: '#8293C6', shoe: '#F2F5FA', shoeLine: '#8F9CB3' };
+const FAR_LEG = { trousers: '#3F4D78', shoe: '#B9C2D1', shoeLine: '#7C889D' };
 
 export const PALETTES = {
   female: {
@@ -11,7 +11,7 @@ export const PALETTES = {
     skinShade: '#D69C76',
     hijab: '#F4E9DA',
     hijabShade: '#E4D4BD',
-    hijabLine: '#C9B394',
+    hijabLine: '#BFA784',
     eyes: '#4A342B',
     lips: '#B9634F',
     near: { ...NEAR_LEG, sleeve: '#52DCC2', trim: '#22A990', skin: '#EDBA94', sole: '#2BC4A8' },

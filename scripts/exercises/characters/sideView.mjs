@@ -17,7 +17,7 @@ function createSkirtPath({ bones }) {
   const frontHem = rotatePoint([22.5, 54], frontRotation);
   const hemControl = addPoints(
     interpolateVector(rearHem, frontHem, 0.5),
-    rotatePoint([0, (rearRotation - frontRotation) * 0.2], (rearRotation + frontRotation) / 2),
+    rotatePoint([0, (rearRotation - frontRotation) * 0.5], (rearRotation + frontRotation) / 2),
   );
   const [start, rear, control, front, end] = [
     rotatePoint([-22, 0], rearRotation),
@@ -131,13 +131,13 @@ export function createSideViewParts({ sex, handShape }) {
 
   return [
     ...createArmParts(far),
-    ...createSideShoeParts(far),
     ...createTrouserParts({ ...far, hipRadius: 17.5 }),
+    ...createSideShoeParts(far),
     ...betweenLegs,
-    ...createSideShoeParts(near),
     ...createTrouserParts({ ...near, hipRadius: 20 }),
     { bone: 'thigh0', shapes: [strokePath(palette.near.stripe, 2.2, 'M0 4 L0 80')] },
     { bone: 'shin0', shapes: [strokePath(palette.near.stripe, 2.2, 'M0 0 L0 65')] },
+    ...createSideShoeParts(near),
     ...body,
     ...createArmParts(near),
   ];

@@ -19,6 +19,7 @@ import {
   plantHand,
 } from './limbPoses.mjs';
 
+export const ANKLE_HEIGHT = BALL_OFFSET[1];
 // Slightly less than thigh plus shin, so that a straight knee is not locked.
 export const LEG_REACH = 156.8;
 /** The shoulder height with straight arms on the floor, and with the forearms on the floor. */
@@ -55,7 +56,7 @@ export const SUPINE = {
   legs: pairLimbs(plantFoot(92)),
 };
 
-export const PRONE = { hip: [0, -24], lean: 88, nod: -6, legs: pairLimbs(bendLeg(-85.5, 0.5, 64)) };
+export const PRONE = { hip: [0, -25], lean: 88, nod: -6, legs: pairLimbs(bendLeg(-85.2, 0, 64)) };
 
 /** A knee on the floor at x = 0, and the leg pose that lays its shin and instep behind it. */
 export const KNEE_POSITION = [0, -14];

@@ -1,4 +1,5 @@
 // Cardio exercises.
+import { createArrowShapes } from '../props.mjs';
 import {
   anchorShoulders,
   createPike,
@@ -12,14 +13,14 @@ import { alternateSides, mirrorPose, moveTo } from './keyframes.mjs';
 import { bendArm, bendBothArms, bendLeg, pairLimbs, placeAnkle, plantFoot } from './limbPoses.mjs';
 
 function createJumpingJacks() {
-  const closed = { ...FRONT_STANDING, hip: [0, -169] };
+  const closed = { ...FRONT_STANDING, hip: [0, -170.3] };
   const airborne = {
     hip: [0, -184],
     arms: pairLimbs(bendArm(85, 12)),
-    legs: pairLimbs(placeAnkle([44, -31], 8)),
+    legs: pairLimbs(placeAnkle([44, -30.5], 8)),
   };
   const open = {
-    hip: [0, -158],
+    hip: [0, -160.4],
     arms: pairLimbs(bendArm(152, 38)),
     legs: pairLimbs(plantFoot(66)),
   };
@@ -50,7 +51,7 @@ function createRunKeyframes({ raisedLeg, lean, armSwing }) {
   };
   return alternateSides([
     moveTo(flight, 0.23, { easing: 'out' }),
-    moveTo(landing, 0.2, { easing: 'in' }),
+    moveTo(landing, 0.23, { easing: 'in' }),
   ]);
 }
 
@@ -79,7 +80,8 @@ function createSquatJump() {
   const squat = { ...STANDING, ...SQUAT_TORSO, arms: bendBothArms(50, 70) };
   const jumpKeyframes = createJumpKeyframes(0, { takeOffArm: -20, flightArm: -38 });
   return {
-    still: jumpKeyframes[1].pose,
+    still: squat,
+    stillProps: createArrowShapes('M104 -30 L', [104, -150], 180),
     keyframes: [...jumpKeyframes, moveTo(squat, 0.7, { easing: 'out', holdSec: 0.5 })],
   };
 }
@@ -93,6 +95,12 @@ function createBurpee() {
     arms,
     legs: pairLimbs(plantFoot(footX, 24)),
   };
+  const standing = {
+    ...STANDING,
+    hip: [footX + 2, STANDING.hip[1]],
+    legs: pairLimbs(plantFoot(footX)),
+  };
+  const landing = { ...standing, hip: [footX - 16, -152], lean: 16, arms: bendBothArms(30, 20) };
   const kick = {
     ...anchorShoulders([250, -108], { lean: 102, curl: 12, nod: -22 }),
     arms,
@@ -101,27 +109,57 @@ function createBurpee() {
   return {
     hasMat: true,
     still: crouch,
+    stillProps: [
+      ...createArrowShapes('M138 -36 Q100 -52', [72, -22], -42),
+      ...createArrowShapes('M196 -142 L', [196, -210], 180),
+    ],
     keyframes: [
-      moveTo(crouch, 0.7, { easing: 'out', holdSec: 0.15 }),
+      moveTo(crouch, 0.7, { holdSec: 0.15 }),
       moveTo(kick, 0.27, { easing: 'in' }),
       moveTo(plank, 0.27, { easing: 'out', holdSec: 0.6 }),
       moveTo(kick, 0.27, { easing: 'in' }),
       moveTo(crouch, 0.27, { easing: 'out', holdSec: 0.3 }),
       ...createJumpKeyframes(footX, { takeOffArm: 115, flightArm: 160 }),
+      moveTo(landing, 0.27, { easing: 'out' }),
+      moveTo(standing, 0.4, { holdSec: 0.2 }),
     ],
   };
 }
 
 function createMountainClimber() {
   const rearFoot = plantFoot(4, 70);
-  const base = { ...createPike(rearFoot, [252, -109]), nod: -8, arms: HIGH_PLANK.arms };
+  const torso = { ...createPike(rearFoot, [252, -109]), nod: -8, arms: HIGH_PLANK.arms };
+  const passing = { ...torso, legs: pairLimbs(placeAnkle([84, -48], 85)) };
+  const kneeDrive = { ...torso, legs: [placeAnkle([152, -46], 90), rearFoot] };
   return {
     hasMat: true,
+    still: kneeDrive,
     keyframes: alternateSides([
-      moveTo({ ...base, legs: [placeAnkle([146, -42], 85), rearFoot] }, 0.23, { easing: 'out' }),
-      moveTo({ ...base, legs: pairLimbs(placeAnkle([84, -44], 85)) }, 0.2, { easing: 'in' }),
+      moveTo(passing, 0.2, { easing: 'in' }),
+      moveTo(kneeDrive, 0.2, { easing: 'out', holdSec: 0.1 }),
     ]),
   };
+}
+
+function createStepJacks() {
+  const standingFoot = FRONT_STANDING.legs[1];
+  const stepping = {
+    hip: [8, -170.2],
+    lean: -3,
+    curl: 6,
+    arms: pairLimbs(bendArm(80, 12)),
+    legs: [bendLeg(19, 6, 10), standingFoot],
+  };
+  const open = {
+    hip: [33, -165.8],
+    arms: pairLimbs(bendArm(150, 32)),
+    legs: [plantFoot(84), standingFoot],
+  };
+  const keyframes = [open, FRONT_STANDING].flatMap((pose) => [
+    moveTo(stepping, 0.3, { easing: 'in' }),
+    moveTo(pose, 0.3, { easing: 'out' }),
+  ]);
+  return { view: 'front', still: stepping, keyframes: alternateSides(keyframes, mirrorPose) };
 }
 
 function createShadowBoxing() {
@@ -154,12 +192,6 @@ function createShadowBoxing() {
   };
 }
 
-const STEP_JACK_OPEN = {
-  hip: [33, -164.5],
-  arms: pairLimbs(bendArm(150, 32)),
-  legs: [plantFoot(84), plantFoot(17)],
-};
-
 export const CARDIO_EXERCISES = {
   'jumping-jacks': createJumpingJacks(),
   'high-knees': {
@@ -168,17 +200,11 @@ export const CARDIO_EXERCISES = {
   },
   'butt-kicks': {
     handShape: 'fist',
-    keyframes: createRunKeyframes({ raisedLeg: bendLeg(-4, 132, 30), lean: 7, armSwing: -32 }),
+    keyframes: createRunKeyframes({ raisedLeg: bendLeg(-8, 134, 22), lean: 7, armSwing: -32 }),
   },
   'squat-jump': createSquatJump(),
   burpee: createBurpee(),
   'mountain-climber': createMountainClimber(),
-  'step-jacks': {
-    view: 'front',
-    keyframes: alternateSides(
-      [moveTo(STEP_JACK_OPEN, 0.6), moveTo(FRONT_STANDING, 0.6)],
-      mirrorPose,
-    ),
-  },
+  'step-jacks': createStepJacks(),
   'shadow-boxing': createShadowBoxing(),
 };

@@ -13,7 +13,6 @@ import { alternateSides, createHold, createRepetition, moveTo } from './keyframe
 import { bendArm, bendBothArms, bendLeg, pairLimbs, placeHand } from './limbPoses.mjs';
 
 const HANDS_BEHIND_HEAD = [placeHand('head', [2, -8], 222), placeHand('head', [6, -12], 222)];
-const HANDS_ON_CHEST = pairLimbs(placeHand('chest', [27, 5], 225));
 const TABLETOP_LEG = bendLeg(178, 88, 20);
 const CURLED_TORSO = { ...SUPINE, lean: -73, curl: 42, nod: 6 };
 
@@ -43,6 +42,9 @@ const DEAD_BUG_START = {
   arms: pairLimbs(bendArm(177, 4)),
   legs: pairLimbs(TABLETOP_LEG),
 };
+
+const SIT_UP_CURL = { ...CURLED_TORSO, arms: bendBothArms(102, 6) };
+const SIT_UP_TOP = { ...SUPINE, lean: -6, curl: 26, arms: bendBothArms(84, 6) };
 
 const EXERCISES_WITHOUT_MAT = {
   plank: {
@@ -82,9 +84,12 @@ const EXERCISES_WITHOUT_MAT = {
       moveTo(
         {
           ...CURLED_TORSO,
-          twist: 8,
+          lean: -66,
+          curl: 54,
+          nod: 0,
+          twist: -6,
           arms: HANDS_BEHIND_HEAD,
-          legs: [bendLeg(110, 4, 30), bendLeg(200, 108, 25)],
+          legs: [bendLeg(110, 4, 30), bendLeg(210, 116, 25)],
         },
         0.9,
         { holdSec: 0.1 },
@@ -138,8 +143,8 @@ const EXERCISES_WITHOUT_MAT = {
         ...PRONE,
         lean: 77,
         curl: -26,
-        nod: 6,
-        arms: bendBothArms(99, 4),
+        nod: -4,
+        arms: bendBothArms(93, 4),
         legs: [bendLeg(-100, 4, 55), bendLeg(-103, 4, 55)],
       },
       { durationSec: 1.1, returnSec: 1.2, holdSec: 0.6 },
@@ -149,15 +154,12 @@ const EXERCISES_WITHOUT_MAT = {
     keyframes: createHold(HOLLOW_BODY, { arms: bendBothArms(246, 3), legs: raiseLegs(110) }),
   },
   'sit-up': {
-    still: { ...SUPINE, lean: -38, curl: 36, arms: HANDS_ON_CHEST },
+    still: { ...SUPINE, lean: -34, curl: 34, arms: bendBothArms(88, 6) },
     keyframes: [
-      moveTo({ ...CURLED_TORSO, arms: HANDS_ON_CHEST }, 0.45, { easing: 'in' }),
-      moveTo({ ...SUPINE, lean: -8, curl: 28, arms: HANDS_ON_CHEST }, 0.95, {
-        easing: 'out',
-        holdSec: 0.2,
-      }),
-      moveTo({ ...CURLED_TORSO, arms: HANDS_ON_CHEST }, 1.1, { easing: 'in' }),
-      moveTo({ ...SUPINE, arms: HANDS_ON_CHEST }, 0.55, { easing: 'out', holdSec: 0.25 }),
+      moveTo(SIT_UP_CURL, 0.45, { easing: 'in' }),
+      moveTo(SIT_UP_TOP, 0.95, { easing: 'out', holdSec: 0.2 }),
+      moveTo(SIT_UP_CURL, 1.1, { easing: 'in' }),
+      moveTo({ ...SUPINE, arms: bendBothArms(106, 6) }, 0.55, { easing: 'out', holdSec: 0.25 }),
     ],
   },
 };

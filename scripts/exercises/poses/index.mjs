@@ -1,4 +1,4 @@
-// Every exercise by key, as { view, keyframes, still, props, hasMat, handShape }.
+// Every exercise by key, as { view, keyframes, still, props, stillProps, hasMat, handShape }.
 import { FRONT_STANDING, HAND_ON_HIP } from './basePoses.mjs';
 import { CARDIO_EXERCISES } from './cardio.mjs';
 import { CORE_EXERCISES } from './core.mjs';
@@ -8,7 +8,7 @@ import { STRETCHING_EXERCISES } from './stretching.mjs';
 import { UPPER_BODY_EXERCISES } from './upperBody.mjs';
 import { WARM_UP_EXERCISES } from './warmUp.mjs';
 
-const DEFAULTS = { view: 'side', props: [], hasMat: false, handShape: 'open' };
+const DEFAULTS = { view: 'side', props: [], stillProps: [], hasMat: false, handShape: 'open' };
 
 export const EXERCISES = Object.fromEntries(
   Object.entries({

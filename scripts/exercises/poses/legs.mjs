@@ -1,20 +1,24 @@
 // Leg and glute exercises.
-import { createChairShapes, createWallShapes } from '../props.mjs';
+import { createArrowShapes, createChairShapes, createWallShapes } from '../props.mjs';
+import { FRONT_HIP_X } from '../rig.mjs';
 import {
   anchorShoulders,
+  ANKLE_HEIGHT,
   FRONT_STANDING,
+  getAnklePosition,
   HAND_ON_HIP,
   KNEELING_LEG,
+  LEG_REACH,
   QUADRUPED,
   SQUAT_TORSO,
   STANDING,
   SUPINE,
 } from './basePoses.mjs';
-import { alternateSides, createHold, createRepetition, mirrorPose, moveTo } from './keyframes.mjs';
+import { alternateSides, createCycle, createHold, createRepetition, moveTo } from './keyframes.mjs';
 import { bendArm, bendBothArms, bendLeg, pairLimbs, placeHand, plantFoot } from './limbPoses.mjs';
 
 const LUNGE_STRIDE = 182;
-const HANDS_AT_CHEST = pairLimbs(bendArm(14, -140, -22));
+const HANDS_AT_CHEST = pairLimbs(bendArm(30, -148, -14));
 
 /** A lunge from standing at x = 0, with the front foot at `frontX`. The near leg steps first. */
 function createLungeKeyframes(frontX) {
@@ -36,9 +40,9 @@ function createLungeKeyframes(frontX) {
   ]);
 }
 
-function createLunge(frontX) {
+function createLunge(frontX, stillProps) {
   const keyframes = createLungeKeyframes(frontX);
-  return { keyframes, still: keyframes[1].pose };
+  return { handShape: 'fist', keyframes, still: keyframes[1].pose, stillProps };
 }
 
 function createBridgeKeyframes(loweredLegs, raisedLegs) {
@@ -52,7 +56,7 @@ function createBridgeKeyframes(loweredLegs, raisedLegs) {
 }
 
 function createSitToStand() {
-  const arms = pairLimbs(placeHand('chest', [27, 5], 225));
+  const arms = bendBothArms(78, 8);
   const seated = { ...STANDING, hip: [-62, -99], lean: 2, arms };
   const rising = { ...seated, hip: [-44, -122], lean: 36, nod: -20 };
   const leaning = { ...seated, lean: 30, nod: -16 };
@@ -70,9 +74,27 @@ function createSitToStand() {
   };
 }
 
+// The hips follow an arc about the ankle of the straight leg, until the other knee is over its foot.
+function createSideLungePose(phase) {
+  const footX = 108;
+  const shift = Math.sin(phase);
+  const hipX = 25 * shift * Math.abs(shift);
+  const legSpan = footX - FRONT_HIP_X + Math.abs(hipX);
+  return {
+    hip: [hipX, -ANKLE_HEIGHT - Math.sqrt(LEG_REACH ** 2 - legSpan ** 2)],
+    arms: HANDS_AT_CHEST,
+    legs: pairLimbs(plantFoot(footX)),
+  };
+}
+
+function createCalfRaisePose(phase) {
+  const foot = plantFoot(0, 22 * (1 - Math.cos(phase)));
+  const [ankleX, ankleY] = getAnklePosition(foot);
+  return { ...STANDING, hip: [ankleX + 2, ankleY - LEG_REACH], legs: pairLimbs(foot) };
+}
+
 const BRIDGE_FOOT = plantFoot(72);
 const SUMO_STANCE = { hip: [0, -155], arms: HANDS_AT_CHEST, legs: pairLimbs(plantFoot(80)) };
-const WIDE_STANCE = { hip: [0, -142.2], arms: HANDS_AT_CHEST, legs: pairLimbs(plantFoot(102)) };
 const ONE_LEG_STANCE = { ...FRONT_STANDING, hip: [-8, -170.8], arms: pairLimbs(HAND_ON_HIP) };
 
 export const LEG_EXERCISES = {
@@ -84,6 +106,7 @@ export const LEG_EXERCISES = {
     ),
   },
   'sumo-squat': {
+    handShape: 'fist',
     view: 'front',
     keyframes: createRepetition(
       SUMO_STANCE,
@@ -91,18 +114,13 @@ export const LEG_EXERCISES = {
       { durationSec: 1.4, returnSec: 1.1 },
     ),
   },
-  'forward-lunge': createLunge(LUNGE_STRIDE),
-  'reverse-lunge': createLunge(0),
+  'forward-lunge': createLunge(LUNGE_STRIDE, createArrowShapes('M212 -56 L', [252, -56], 90)),
+  'reverse-lunge': createLunge(0, createArrowShapes('M-122 -62 L', [-166, -62], -90)),
   'side-lunge': {
     view: 'front',
-    keyframes: alternateSides(
-      createRepetition(
-        WIDE_STANCE,
-        { ...WIDE_STANCE, hip: [35, -108.6], lean: 5, nod: -5 },
-        { durationSec: 1.1 },
-      ),
-      mirrorPose,
-    ),
+    handShape: 'fist',
+    still: createSideLungePose(Math.PI / 2),
+    keyframes: createCycle(5.6, createSideLungePose),
   },
   'wall-sit': {
     props: createWallShapes(-103, -1),
@@ -114,11 +132,9 @@ export const LEG_EXERCISES = {
     }),
   },
   'calf-raise': {
-    keyframes: createRepetition(
-      STANDING,
-      { ...STANDING, hip: [16, -180.3], legs: pairLimbs(plantFoot(0, 40)) },
-      { durationSec: 0.6, returnSec: 0.8, holdSec: 0.3 },
-    ),
+    props: createArrowShapes('M-34 -14 L', [-34, -56], 180),
+    still: createCalfRaisePose(Math.PI),
+    keyframes: createCycle(2.2, createCalfRaisePose),
   },
   'glute-bridge': {
     hasMat: true,

@@ -3,8 +3,8 @@
 import { addPoints, rotatePoint } from '../geometry.mjs';
 import { BALL_OFFSET, FAR_OFFSET_X } from '../rig.mjs';
 
-/** The distance from the wrist to a surface on which the palm rests. */
-export const PALM_DEPTH = 6;
+// The distance from the wrist to a surface on which the palm rests.
+const PALM_DEPTH = 6;
 
 export function bendArm(direction, elbowFlexion = 0, wristFlexion = 0) {
   const forearmDirection = direction + elbowFlexion;

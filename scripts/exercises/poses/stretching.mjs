@@ -33,12 +33,12 @@ function createQuadStretch() {
   const pose = {
     ...STANDING,
     lean: 3,
-    arms: [placeHand('foot0', [8, -2], 140), plantHandsOnWall(wallX, -240)[1]],
-    legs: [bendLeg(-12, 144, 50), plantFoot(0)],
+    arms: [placeHand('foot0', [4, 7], 190), plantHandsOnWall(wallX, -240)[1]],
+    legs: [bendLeg(-10, 144, 40), plantFoot(0)],
   };
   return {
     props: createWallShapes(wallX, 1),
-    keyframes: createHold(pose, { legs: [bendLeg(-7, 147, 50), plantFoot(0)] }),
+    keyframes: createHold(pose, { legs: [bendLeg(-5, 147, 40), plantFoot(0)] }),
   };
 }
 
@@ -86,7 +86,7 @@ export const STRETCHING_EXERCISES = {
       {
         ...placeKneelingHip(26),
         arms: [placeHand('pelvis', [-4, -22], 55), placeHand('thigh1', [21, 40], -4)],
-        legs: [KNEELING_LEG, plantFoot(114)],
+        legs: [KNEELING_LEG, plantFoot(121)],
       },
       placeKneelingHip(14),
     ),
@@ -138,7 +138,7 @@ export const STRETCHING_EXERCISES = {
         lean: -94,
         curl: 12,
         nod: 0,
-        arms: [placeHand('shin0', [2, 20], 85), placeHand('shin1', [4, 10], 60)],
+        arms: [placeHand('shin0', [-8, 16], 85), placeHand('shin1', [-5, 4], 70)],
         legs: pairLimbs(bendLeg(230, 135, 30)),
       },
       { nod: 0, legs: pairLimbs(bendLeg(222, 131, 30)) },

@@ -39,7 +39,7 @@ function createPushUp({ leg, arms, shoulderHeights, pivot = getAnklePosition(leg
 }
 
 function createPikePose(shoulder, nod) {
-  return { ...createPike(plantFoot(0, 42), shoulder), nod, arms: pairLimbs(plantHand(222)) };
+  return { ...createPike(plantFoot(0, 42), shoulder), nod, arms: pairLimbs(plantHand(172)) };
 }
 
 function createDipPose(hip, lean) {
@@ -58,7 +58,7 @@ export const UPPER_BODY_EXERCISES = {
     ...createPushUp({
       leg: HIGH_PLANK.legs[0],
       arms: HIGH_PLANK.arms,
-      shoulderHeights: [SHOULDER_HEIGHTS.hands, 46],
+      shoulderHeights: [SHOULDER_HEIGHTS.hands, 50],
     }),
   },
   'knee-push-up': {
@@ -68,7 +68,7 @@ export const UPPER_BODY_EXERCISES = {
       pivot: KNEE_POSITION,
       hipDistance: 80,
       arms: pairLimbs(plantHand(144)),
-      shoulderHeights: [SHOULDER_HEIGHTS.hands, 52],
+      shoulderHeights: [SHOULDER_HEIGHTS.hands, 55],
     }),
   },
   'wall-push-up': {
@@ -80,19 +80,19 @@ export const UPPER_BODY_EXERCISES = {
     }),
   },
   'incline-push-up': {
-    props: [...createWallShapes(320, 1), ...createChairShapes(238, 1)],
+    props: [...createWallShapes(334, 1), ...createChairShapes(252, 1)],
     ...createPushUp({
       leg: plantFoot(0, 55),
-      arms: pairLimbs(plantHand(246, SEAT_HEIGHT)),
-      shoulderHeights: [180, 134],
+      arms: pairLimbs(plantHand(258, SEAT_HEIGHT)),
+      shoulderHeights: [177, 138],
     }),
   },
   'pike-push-up': {
     hasMat: true,
-    still: createPikePose([176, -80], -4),
+    still: createPikePose([160, -94], -8),
     keyframes: createRepetition(
-      createPikePose([157, -86], 0),
-      createPikePose([208, -62], -10),
+      createPikePose([141, -104.5], -4),
+      createPikePose([186, -70], -10),
       PRESS_TEMPO,
     ),
   },

@@ -1,15 +1,17 @@
 // Warm-up exercises.
-import { rotatePoint } from '../geometry.mjs';
+import { createArrowShapes } from '../props.mjs';
 import {
+  ANKLE_HEIGHT,
   createPike,
   FRONT_FEET_APART,
   FRONT_STANDING,
   HAND_ON_HIP,
   HIGH_PLANK,
+  LEG_REACH,
   PLANK_HAND_X,
   STANDING,
 } from './basePoses.mjs';
-import { alternateSides, createRepetition, mirrorPose, moveTo } from './keyframes.mjs';
+import { alternateSides, createCycle, createRepetition, mirrorPose, moveTo } from './keyframes.mjs';
 import {
   bendArm,
   bendBothArms,
@@ -32,7 +34,7 @@ const KNEE_HUG = {
   ...STANDING,
   lean: -2,
   curl: 10,
-  arms: [placeHand('shin0', [2, 20], 85), placeHand('shin0', [6, 8], 60)],
+  arms: [placeHand('shin0', [-7, 20], 85), placeHand('shin0', [-3, 8], 70)],
   legs: [placeAnkle([58, -132], 38), plantFoot(0)],
 };
 
@@ -58,20 +60,20 @@ function createArmCircleKeyframes() {
   ];
 }
 
-function createHipCircleKeyframes() {
-  const stepCount = 24;
-  return Array.from({ length: stepCount }, (_, stepIndex) => {
-    const [sway, depth] = rotatePoint([1, 0], (360 * stepIndex) / stepCount);
-    const pose = {
-      ...FRONT_FEET_APART,
-      hip: [22 * sway, -163.8 + 4 * depth],
-      lean: -12 * sway,
-      curl: -6 * sway,
-      nod: 13 * sway,
-      arms: pairLimbs(HAND_ON_HIP),
-    };
-    return moveTo(pose, 0.1, { easing: 'linear' });
-  });
+// The pelvis tilts as it sways, which keeps both knees straight.
+function createHipCirclePose(phase) {
+  const sway = Math.sin(phase);
+  const hipX = 24 * sway;
+  const hipHeight = ANKLE_HEIGHT + Math.sqrt(LEG_REACH ** 2 - hipX ** 2) - 0.2;
+  return {
+    hip: [hipX, -hipHeight],
+    lean: -13 * sway,
+    curl: -12 * sway,
+    nod: 17 * sway,
+    breath: Math.cos(phase),
+    arms: pairLimbs(HAND_ON_HIP),
+    legs: pairLimbs(plantFoot(22)),
+  };
 }
 
 function createLegSwingKeyframes() {
@@ -129,7 +131,11 @@ export const WARM_UP_EXERCISES = {
     ]),
   },
   'arm-circles': {
-    still: { ...STANDING, arms: bendBothArms(112, 5) },
+    stillProps: [
+      ...createArrowShapes('M108 -305 C80 -375 -30 -392', [-86, -326], -40),
+      ...createArrowShapes('M-104 -280 Q-112 -200', [-46, -166], 62),
+    ],
+    still: { ...STANDING, arms: bendBothArms(95, 5) },
     keyframes: createArmCircleKeyframes(),
   },
   'arm-swings': {
@@ -150,7 +156,15 @@ export const WARM_UP_EXERCISES = {
       mirrorPose,
     ),
   },
-  'hip-circles': { view: 'front', keyframes: createHipCircleKeyframes() },
+  'hip-circles': {
+    view: 'front',
+    props: [
+      ...createArrowShapes('M40 -178 C104 -172 104 -150', [66, -143], -78),
+      ...createArrowShapes('M-40 -140 C-104 -146 -104 -168', [-66, -175], 102),
+    ],
+    still: createHipCirclePose(1),
+    keyframes: createCycle(2.6, createHipCirclePose),
+  },
   'leg-swings': { keyframes: createLegSwingKeyframes() },
   'knee-hugs': {
     keyframes: alternateSides([

@@ -1,12 +1,12 @@
 // Asks for `sex`, which selects the plans, the character and the Arabic form of address.
+import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
+import { PORTRAIT_ASSETS } from '../../../assets/exercises';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useSettingsUpdate } from '../../hooks/useSettings';
-import { AppText, ChoiceTile, Icon, Row } from '../common';
+import { AppText, ChoiceTile, Row } from '../common';
 import OnboardingStep from './OnboardingStep';
-
-const ICON_BY_SEX = { female: 'woman', male: 'man' };
 
 export default function SexStep({ header, sex, onChange, onNext }) {
   const { t } = useLocale();
@@ -21,7 +21,7 @@ export default function SexStep({ header, sex, onChange, onNext }) {
       onContinue={() => updateSettings.run({ sex })}
     >
       <Row role="radiogroup" gap="md">
-        {Object.entries(ICON_BY_SEX).map(([option, icon]) => (
+        {Object.entries(PORTRAIT_ASSETS).map(([option, portrait]) => (
           <ChoiceTile
             key={option}
             label={t(`onboarding.sex.${option}`)}
@@ -30,8 +30,15 @@ export default function SexStep({ header, sex, onChange, onNext }) {
             style={styles.option}
             testID={`sex-${option}`}
           >
-            <Icon name={icon} size={96} color={option === sex ? 'accent' : 'onSurfaceVariant'} />
-            <AppText variant="cardTitle">{t(`onboarding.sex.${option}`)}</AppText>
+            <Image
+              source={portrait}
+              contentFit="contain"
+              accessibilityLabel=""
+              style={styles.portrait}
+            />
+            <AppText variant="cardTitle" color={option === sex ? 'accent' : 'onSurface'}>
+              {t(`onboarding.sex.${option}`)}
+            </AppText>
           </ChoiceTile>
         ))}
       </Row>
@@ -40,5 +47,6 @@ export default function SexStep({ header, sex, onChange, onNext }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, gap: spacing.md, paddingVertical: spacing.xl, borderRadius: radii.card },
+  option: { flex: 1, gap: spacing.md, paddingVertical: spacing.lg, borderRadius: radii.card },
+  portrait: { width: '100%', aspectRatio: 0.56 },
 });
