@@ -18,19 +18,29 @@ export function createSettingsService({ adapters, database, lifecycle }) {
     return store.getState().settings;
   }
 
-  /** Stores `getNextSettings(currentSettings)` as it is, without a new updatedAt. */
-  function replaceSettings(getNextSettings) {
+  /**
+   * Stores `getNextSettings(currentSettings)` as it is, without a new updatedAt. The optional
+   * `writeRelatedRows(transaction)` commits or fails together with it.
+   */
+  function replaceSettings(getNextSettings, writeRelatedRows) {
     return enqueueWrite(async () => {
       const settings = getNextSettings(getSettings());
-      await writeDocument(database, SETTINGS_DOCUMENT, settings);
+      await database.runTransaction(async (transaction) => {
+        await writeRelatedRows?.(transaction);
+        await writeDocument(transaction, SETTINGS_DOCUMENT, settings);
+      });
       store.setState({ settings });
     });
   }
 
-  /** Applies the user's `changes`. Rejects and changes nothing when the write fails. */
+  /**
+   * Applies the user's `changes`: an object, or a function of the current settings that returns
+   * one. Rejects and changes nothing when the write fails.
+   */
   function updateSettings(changes) {
+    const getChanges = typeof changes === 'function' ? changes : () => changes;
     return replaceSettings((settings) =>
-      applySettingsChanges(settings, changes, adapters.clock.getTime()),
+      applySettingsChanges(settings, getChanges(settings), adapters.clock.getTime()),
     );
   }
 
@@ -49,6 +59,9 @@ export function createSettingsService({ adapters, database, lifecycle }) {
       await writeDocument(database, ONBOARDING_DOCUMENT, true);
       store.setState({ isOnboardingComplete: true });
     },
+
+    /** Makes every service idle, as before onboarding, until the next load(). Stores nothing. */
+    resetOnboardingState: () => store.setState({ isOnboardingComplete: false }),
 
     async load() {
       store.setState({
