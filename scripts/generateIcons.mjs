@@ -3,12 +3,7 @@ import { mkdir, readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = 'assets/icons';
-const GRADIENTS = {
-  green: ['#3FE58F', '#06703F'],
-  blue: ['#62BBFF', '#0B4FA8'],
-  orange: ['#FFA657', '#C23C0A'],
-  purple: ['#B99FFF', '#5630C0'],
-};
+const GRADIENTS = JSON.parse(await readFile('src/constants/iconGradients.json'));
 const { starPath, trackPath, sun } = JSON.parse(await readFile('src/constants/brandMark.json'));
 
 function drawMark({ scale, color }) {

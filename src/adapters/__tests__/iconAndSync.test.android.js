@@ -1,0 +1,56 @@
+import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
+import { File, Paths } from 'expo-file-system';
+import { appIcon } from '../appIcon';
+import { settingsSync } from '../settingsSync';
+
+jest.mock('expo-alternate-app-icons', () => ({
+  getAppIconName: jest.fn(),
+  setAlternateAppIcon: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test('switches the icon once per launch alias', async () => {
+  getAppIconName.mockReturnValue('Green');
+
+  await appIcon.setIconColor('blue');
+  await appIcon.setIconColor('purple');
+
+  expect(setAlternateAppIcon.mock.calls).toEqual([['Blue']]);
+});
+
+test('returns to green through its alias', async () => {
+  getAppIconName.mockReturnValue('Orange');
+
+  await appIcon.setIconColor('green');
+
+  expect(setAlternateAppIcon).toHaveBeenCalledWith('Green');
+});
+
+test('does not switch when MainActivity itself was launched', async () => {
+  getAppIconName.mockReturnValue(null);
+
+  await appIcon.setIconColor('blue');
+
+  expect(setAlternateAppIcon).not.toHaveBeenCalled();
+});
+
+test('pushes to the file that Auto Backup includes', async () => {
+  await settingsSync.push({ stepGoal: 6000 });
+
+  expect(await new File(Paths.document, 'settings.json').text()).toBe('{"stepGoal":6000}');
+});
+
+test('pulls a restored file', async () => {
+  new File(Paths.document, 'settings.json').write('{"stepGoal":7000}');
+
+  expect(await settingsSync.pull()).toEqual({ stepGoal: 7000 });
+});
+
+test('pulls null after a clear', async () => {
+  await settingsSync.push({ stepGoal: 6000 });
+
+  await settingsSync.clear();
+
+  expect(await settingsSync.pull()).toBeNull();
+});
