@@ -1,14 +1,22 @@
 // The root stack: onboarding until it is complete, then the tabs and the screens above them.
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLocale } from '../context/LocaleContext';
 import { useTheme } from '../context/ThemeContext';
 import { useIsOnboardingComplete } from '../hooks/useSettings';
 import MainTabs from './MainTabs';
 import { ONBOARDING_ROUTE, STACK_ROUTES } from './routes';
+import { PRIVACY_ROUTE } from './routes/settingsRoutes';
+import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator();
 const MAIN_ROUTES = [{ name: 'Tabs', component: MainTabs }, ...STACK_ROUTES];
+// Health Connect's permission prompt, which onboarding opens, links to the privacy screen.
+const ONBOARDING_ROUTES = [ONBOARDING_ROUTE, PRIVACY_ROUTE];
 
 function createNavigationTheme({ isDark, colors }) {
   return {
@@ -28,17 +36,20 @@ function createNavigationTheme({ isDark, colors }) {
 export default function RootNavigator() {
   const { direction } = useLocale();
   const theme = useTheme();
-  const routes = useIsOnboardingComplete() ? MAIN_ROUTES : [ONBOARDING_ROUTE];
+  const routes = useIsOnboardingComplete() ? MAIN_ROUTES : ONBOARDING_ROUTES;
+  const navigationRef = useNavigationContainerRef();
+  useDeepLinks(navigationRef);
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       direction={direction}
       theme={createNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map((route) => (
-          <Stack.Screen key={route.name} {...route} />
+          <Stack.Screen key={route.name} navigationKey={routes[0].name} {...route} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

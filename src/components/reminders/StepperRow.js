@@ -1,0 +1,44 @@
+// A titled value between minus and plus buttons. `onStep` receives -1 or 1.
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../context/LocaleContext';
+import { AppText, IconButton, Row } from '../common';
+
+export default function StepperRow({ title, subtitle, value, isAtMinimum, isAtMaximum, onStep }) {
+  const { t } = useLocale();
+
+  return (
+    <Row isWrapping>
+      <View style={styles.titles}>
+        <AppText weight="bold">{title}</AppText>
+        {subtitle && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <Row gap="xs" style={styles.controls}>
+        <IconButton
+          icon="remove"
+          label={t('reminders.schedule.decrease', { title })}
+          isDisabled={isAtMinimum}
+          onPress={() => onStep(-1)}
+        />
+        <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.value}>
+          {value}
+        </AppText>
+        <IconButton
+          icon="add"
+          label={t('reminders.schedule.increase', { title })}
+          isDisabled={isAtMaximum}
+          onPress={() => onStep(1)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { minWidth: 96 },
+  controls: { flexGrow: 1, flexBasis: 184 },
+  value: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+// The backup actions, with their toasts. Cached queries are dropped when the data is replaced.
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useLocale } from '../context/LocaleContext';
+import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { useAction } from './useAction';
+
+/** `preview` is the result of previewImport, and `errorReason` a key of backup.errors. */
+export function useBackupImport() {
+  const { backup, settings } = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const [result, setResult] = useState({});
+  const dismissResult = () => setResult({});
+
+  const pickFile = useAction(backup.previewImport, {
+    onMutate: dismissResult,
+    onSuccess: (preview) => setResult({ preview }),
+    onError: (error) => setResult({ errorReason: error.reason ?? 'unreadable' }),
+  });
+  const confirmImport = useAction(() => backup.importBackup(result.preview.backup), {
+    onSuccess() {
+      dismissResult();
+      queryClient.invalidateQueries();
+      // The import can have changed the language.
+      showToast(settings.getLocale().t('backup.import.done'));
+    },
+  });
+
+  return { ...result, pickFile, confirmImport, dismissResult };
+}
+
+export function useDataDeletion() {
+  const { t } = useLocale();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+
+  return useAction(useServices().backup.deleteAllData, {
+    onSuccess() {
+      queryClient.removeQueries();
+      showToast(t('backup.deletion.done'));
+    },
+    onError: () => showToast(t('backup.deletion.failed'), { isError: true }),
+  });
+}
