@@ -1,7 +1,7 @@
 // Writes a scene as a Lottie animation: one null layer per bone, parented as in the rig, and one
 // shape layer per part. Parenting keeps joints connected between keyframes.
 import { strToU8, zipSync } from 'fflate';
-import { roundNumber, rotatePoint, subtractPoints, unwrapAngle } from './geometry.mjs';
+import { rotatePoint, roundNumber, subtractPoints, unwrapAngle } from './geometry.mjs';
 import { reduceKeyframes } from './keyframeReduction.mjs';
 import { PARENT_BY_BONE } from './rig.mjs';
 import { resolvePath } from './shapes.mjs';

@@ -2,7 +2,7 @@ import { solveTwoBones } from '../geometry.mjs';
 import { reduceKeyframes } from '../keyframeReduction.mjs';
 import { STANDING } from '../poses/basePoses.mjs';
 import { moveTo, swapSides } from '../poses/keyframes.mjs';
-import { placeHand, plantFoot } from '../poses/limbPoses.mjs';
+import { attachHand, plantFoot } from '../poses/limbPoses.mjs';
 import { sampleFrames } from '../timeline.mjs';
 
 describe('solveTwoBones', () => {
@@ -45,6 +45,6 @@ test('lifts a foot that steps from one floor contact to another', () => {
 });
 
 test('swapSides moves a hand that holds shin0 to shin1', () => {
-  const arms = [placeHand('shin0', [0, 0], 0), placeHand('head', [0, 0], 0)];
+  const arms = [attachHand('shin0', [0, 0], 0), attachHand('head', [0, 0], 0)];
   expect(swapSides({ ...STANDING, arms }).arms.map((arm) => arm.bone)).toEqual(['head', 'shin1']);
 });

@@ -10,13 +10,13 @@ import {
 } from '../geometry.mjs';
 import { BALL_OFFSET, LENGTHS, solveTorso } from '../rig.mjs';
 import {
+  attachHand,
   bendArm,
   bendLeg,
   pairLimbs,
-  placeAnkle,
-  placeHand,
   plantFoot,
   plantHand,
+  positionAnkle,
 } from './limbPoses.mjs';
 
 export const ANKLE_HEIGHT = BALL_OFFSET[1];
@@ -45,7 +45,7 @@ export const FRONT_FEET_APART = {
   legs: pairLimbs(plantFoot(34)),
 };
 
-export const HAND_ON_HIP = placeHand('pelvis', [37, -24], -50);
+export const HAND_ON_HIP = attachHand('pelvis', [37, -24], -50);
 
 /** On the back with the head towards -x, knees bent and arms on the floor. */
 export const SUPINE = {
@@ -60,7 +60,7 @@ export const PRONE = { hip: [0, -25], lean: 88, nod: -6, legs: pairLimbs(bendLeg
 
 /** A knee on the floor at x = 0, and the leg pose that lays its shin and instep behind it. */
 export const KNEE_POSITION = [0, -14];
-export const KNEELING_LEG = { ...placeAnkle([-77, -11], 150), isPlanted: true };
+export const KNEELING_LEG = { ...positionAnkle([-77, -11], 150), isPlanted: true };
 
 export const QUADRUPED = {
   hip: [0, -94],

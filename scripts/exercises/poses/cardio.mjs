@@ -10,14 +10,21 @@ import {
   STANDING,
 } from './basePoses.mjs';
 import { alternateSides, mirrorPose, moveTo } from './keyframes.mjs';
-import { bendArm, bendBothArms, bendLeg, pairLimbs, placeAnkle, plantFoot } from './limbPoses.mjs';
+import {
+  bendArm,
+  bendBothArms,
+  bendLeg,
+  pairLimbs,
+  plantFoot,
+  positionAnkle,
+} from './limbPoses.mjs';
 
 function createJumpingJacks() {
   const closed = { ...FRONT_STANDING, hip: [0, -170.3] };
   const airborne = {
     hip: [0, -184],
     arms: pairLimbs(bendArm(85, 12)),
-    legs: pairLimbs(placeAnkle([44, -30.5], 8)),
+    legs: pairLimbs(positionAnkle([44, -30.5], 8)),
   };
   const open = {
     hip: [0, -160.4],
@@ -41,7 +48,7 @@ function createRunKeyframes({ raisedLeg, lean, armSwing }) {
     lean,
     nod: -lean,
     arms: [bendArm(-armSwing, 85), bendArm(armSwing, 95)],
-    legs: [raisedLeg, placeAnkle([6, -32], 35)],
+    legs: [raisedLeg, positionAnkle([6, -32], 35)],
   };
   const landing = {
     ...flight,
@@ -67,7 +74,7 @@ function createJumpKeyframes(x, { takeOffArm, flightArm }) {
   const flight = {
     hip: [x + 10, -210],
     arms: bendBothArms(flightArm, 8),
-    legs: pairLimbs(placeAnkle([x + 8, -55], 48)),
+    legs: pairLimbs(positionAnkle([x + 8, -55], 48)),
   };
   return [
     moveTo(extended, 0.33, { easing: 'in' }),
@@ -104,7 +111,7 @@ function createBurpee() {
   const kick = {
     ...anchorShoulders([250, -108], { lean: 102, curl: 12, nod: -22 }),
     arms,
-    legs: pairLimbs(placeAnkle([100, -56], 75)),
+    legs: pairLimbs(positionAnkle([100, -56], 75)),
   };
   return {
     hasMat: true,
@@ -129,8 +136,8 @@ function createBurpee() {
 function createMountainClimber() {
   const rearFoot = plantFoot(4, 70);
   const torso = { ...createPike(rearFoot, [252, -109]), nod: -8, arms: HIGH_PLANK.arms };
-  const passing = { ...torso, legs: pairLimbs(placeAnkle([84, -48], 85)) };
-  const kneeDrive = { ...torso, legs: [placeAnkle([152, -46], 90), rearFoot] };
+  const passing = { ...torso, legs: pairLimbs(positionAnkle([84, -48], 85)) };
+  const kneeDrive = { ...torso, legs: [positionAnkle([152, -46], 90), rearFoot] };
   return {
     hasMat: true,
     still: kneeDrive,
@@ -196,7 +203,11 @@ export const CARDIO_EXERCISES = {
   'jumping-jacks': createJumpingJacks(),
   'high-knees': {
     handShape: 'fist',
-    keyframes: createRunKeyframes({ raisedLeg: placeAnkle([72, -116], 32), lean: 2, armSwing: 45 }),
+    keyframes: createRunKeyframes({
+      raisedLeg: positionAnkle([72, -116], 32),
+      lean: 2,
+      armSwing: 45,
+    }),
   },
   'butt-kicks': {
     handShape: 'fist',

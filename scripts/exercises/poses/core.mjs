@@ -10,9 +10,9 @@ import {
   SUPINE,
 } from './basePoses.mjs';
 import { alternateSides, createHold, createRepetition, moveTo } from './keyframes.mjs';
-import { bendArm, bendBothArms, bendLeg, pairLimbs, placeHand } from './limbPoses.mjs';
+import { attachHand, bendArm, bendBothArms, bendLeg, pairLimbs } from './limbPoses.mjs';
 
-const HANDS_BEHIND_HEAD = [placeHand('head', [2, -8], 222), placeHand('head', [6, -12], 222)];
+const HANDS_BEHIND_HEAD = [attachHand('head', [2, -8], 222), attachHand('head', [6, -12], 222)];
 const TABLETOP_LEG = bendLeg(178, 88, 20);
 const CURLED_TORSO = { ...SUPINE, lean: -73, curl: 42, nod: 6 };
 
@@ -127,7 +127,7 @@ const EXERCISES_WITHOUT_MAT = {
       moveTo(
         {
           ...QUADRUPED,
-          arms: [QUADRUPED.arms[0], placeHand('world', [193, -116], 93)],
+          arms: [QUADRUPED.arms[0], attachHand('world', [193, -116], 93)],
           legs: [bendLeg(-90, 2, 30), KNEELING_LEG],
         },
         1,

@@ -15,7 +15,7 @@ import {
   SUPINE,
 } from './basePoses.mjs';
 import { alternateSides, createCycle, createHold, createRepetition, moveTo } from './keyframes.mjs';
-import { bendArm, bendBothArms, bendLeg, pairLimbs, placeHand, plantFoot } from './limbPoses.mjs';
+import { attachHand, bendArm, bendBothArms, bendLeg, pairLimbs, plantFoot } from './limbPoses.mjs';
 
 const LUNGE_STRIDE = 182;
 const HANDS_AT_CHEST = pairLimbs(bendArm(30, -148, -14));
@@ -128,7 +128,7 @@ export const LEG_EXERCISES = {
       ...STANDING,
       hip: [-80, -93],
       nod: 3,
-      arms: pairLimbs(placeHand('thigh0', [22, 42], -4)),
+      arms: pairLimbs(attachHand('thigh0', [22, 42], -4)),
     }),
   },
   'calf-raise': {

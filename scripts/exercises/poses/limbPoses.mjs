@@ -21,7 +21,7 @@ export function plantFoot(x, heelLift = 0) {
   return { target: [x + BALL_OFFSET[0], 0], direction: -heelLift, isPlanted: true };
 }
 
-export function placeAnkle(position, footRotation) {
+export function positionAnkle(position, footRotation) {
   return {
     target: addPoints(position, rotatePoint(BALL_OFFSET, footRotation)),
     direction: -footRotation,
@@ -42,7 +42,7 @@ export function plantHandsOnWall(wallX, y) {
 }
 
 /** A wrist at `target` in the space of `bone`, with the fingers pointing in `direction`. */
-export function placeHand(bone, target, direction) {
+export function attachHand(bone, target, direction) {
   return { bone, target, direction };
 }
 

@@ -14,17 +14,17 @@ import {
 } from './basePoses.mjs';
 import { createHold, createRepetition, moveTo } from './keyframes.mjs';
 import {
+  attachHand,
   bendBothArms,
   bendLeg,
   pairLimbs,
-  placeHand,
   plantFoot,
   plantHand,
   plantHandsOnWall,
 } from './limbPoses.mjs';
 
 /** The hip of a kneeling figure whose thigh tilts `tilt` degrees forward of vertical. */
-function placeKneelingHip(tilt) {
+function createKneelingHip(tilt) {
   return { pivot: KNEE_POSITION, hip: movePoint(KNEE_POSITION, 180 - tilt, LENGTHS.thigh) };
 }
 
@@ -33,7 +33,7 @@ function createQuadStretch() {
   const pose = {
     ...STANDING,
     lean: 3,
-    arms: [placeHand('foot0', [4, 7], 190), plantHandsOnWall(wallX, -240)[1]],
+    arms: [attachHand('foot0', [4, 7], 190), plantHandsOnWall(wallX, -240)[1]],
     legs: [bendLeg(-10, 144, 40), plantFoot(0)],
   };
   return {
@@ -84,11 +84,11 @@ export const STRETCHING_EXERCISES = {
     hasMat: true,
     keyframes: createHold(
       {
-        ...placeKneelingHip(26),
-        arms: [placeHand('pelvis', [-4, -22], 55), placeHand('thigh1', [21, 40], -4)],
+        ...createKneelingHip(26),
+        arms: [attachHand('pelvis', [-4, -22], 55), attachHand('thigh1', [21, 40], -4)],
         legs: [KNEELING_LEG, plantFoot(121)],
       },
-      placeKneelingHip(14),
+      createKneelingHip(14),
     ),
   },
   'calf-stretch': createCalfStretch(),
@@ -100,17 +100,17 @@ export const STRETCHING_EXERCISES = {
         lean: 36,
         curl: 26,
         nod: -8,
-        arms: pairLimbs(placeHand('shin0', [18, 54], -10)),
+        arms: pairLimbs(attachHand('shin0', [18, 54], -10)),
         legs: pairLimbs(bendLeg(88, 4, 2)),
       },
-      { lean: 29, curl: 20, arms: pairLimbs(placeHand('shin0', [19, 41], -10)) },
+      { lean: 29, curl: 20, arms: pairLimbs(attachHand('shin0', [19, 41], -10)) },
     ),
   },
   'child-pose': {
     hasMat: true,
     keyframes: createHold(
       {
-        ...placeKneelingHip(-60),
+        ...createKneelingHip(-60),
         lean: 95,
         curl: 46,
         nod: -8,
@@ -138,7 +138,7 @@ export const STRETCHING_EXERCISES = {
         lean: -94,
         curl: 12,
         nod: 0,
-        arms: [placeHand('shin0', [-8, 16], 85), placeHand('shin1', [-5, 4], 70)],
+        arms: [attachHand('shin0', [-8, 16], 85), attachHand('shin1', [-5, 4], 70)],
         legs: pairLimbs(bendLeg(230, 135, 30)),
       },
       { nod: 0, legs: pairLimbs(bendLeg(222, 131, 30)) },

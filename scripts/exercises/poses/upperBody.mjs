@@ -13,13 +13,13 @@ import {
 } from './basePoses.mjs';
 import { alternateSides, createRepetition, moveTo } from './keyframes.mjs';
 import {
+  attachHand,
   bendArm,
   pairLimbs,
-  placeAnkle,
-  placeHand,
   plantFoot,
   plantHand,
   plantHandsOnWall,
+  positionAnkle,
 } from './limbPoses.mjs';
 
 const PRESS_TEMPO = { durationSec: 1.5, returnSec: 1.1 };
@@ -64,7 +64,7 @@ export const UPPER_BODY_EXERCISES = {
   'knee-push-up': {
     hasMat: true,
     ...createPushUp({
-      leg: placeAnkle([-70, -46], 160),
+      leg: positionAnkle([-70, -46], 160),
       pivot: KNEE_POSITION,
       hipDistance: 80,
       arms: pairLimbs(plantHand(144)),
@@ -109,7 +109,7 @@ export const UPPER_BODY_EXERCISES = {
     keyframes: alternateSides(
       createRepetition(
         HIGH_PLANK,
-        { ...HIGH_PLANK, arms: [placeHand('chest', [24, -8], 265), PLANTED_HAND] },
+        { ...HIGH_PLANK, arms: [attachHand('chest', [24, -8], 265), PLANTED_HAND] },
         { durationSec: 0.5, holdSec: 0.15 },
       ),
     ),

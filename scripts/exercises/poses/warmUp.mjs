@@ -13,20 +13,20 @@ import {
 } from './basePoses.mjs';
 import { alternateSides, createCycle, createRepetition, mirrorPose, moveTo } from './keyframes.mjs';
 import {
+  attachHand,
   bendArm,
   bendBothArms,
   bendLeg,
   pairLimbs,
-  placeAnkle,
-  placeHand,
   plantFoot,
   plantHand,
+  positionAnkle,
 } from './limbPoses.mjs';
 
 const MARCH_STEP = {
   ...STANDING,
   arms: [bendArm(-38, 75), bendArm(35, 90)],
-  legs: [placeAnkle([62, -78], 22), plantFoot(0)],
+  legs: [positionAnkle([62, -78], 22), plantFoot(0)],
 };
 const MARCH_CONTACT = { ...STANDING, hip: [2, -169.5], arms: pairLimbs(bendArm(-2, 80)) };
 
@@ -34,8 +34,8 @@ const KNEE_HUG = {
   ...STANDING,
   lean: -2,
   curl: 10,
-  arms: [placeHand('shin0', [-7, 20], 85), placeHand('shin0', [-3, 8], 70)],
-  legs: [placeAnkle([58, -132], 38), plantFoot(0)],
+  arms: [attachHand('shin0', [-7, 20], 85), attachHand('shin0', [-3, 8], 70)],
+  legs: [positionAnkle([58, -132], 38), plantFoot(0)],
 };
 
 const SIDE_BEND = {
@@ -46,7 +46,7 @@ const SIDE_BEND = {
   arms: [bendArm(192, 38, 8), HAND_ON_HIP],
 };
 
-const HANDS_BEHIND_HEAD = [placeHand('head', [0, -8], 232), placeHand('head', [4, -12], 232)];
+const HANDS_BEHIND_HEAD = [attachHand('head', [0, -8], 232), attachHand('head', [4, -12], 232)];
 
 function createArmCircleKeyframes() {
   const pointArms = (direction) => ({ ...STANDING, arms: bendBothArms(direction, 5) });
