@@ -10,12 +10,15 @@ export function useDateLabels() {
   const { t, formatDayMonth, formatFullDate, formatMonth, formatYear } = useLocale();
   const today = useToday();
   const isDistant = (date) => Math.abs(countDaysBetween(date, today)) > YEARLESS_DAY_COUNT;
+  const formatDate = (date) => (isDistant(date) ? formatFullDate(date) : formatDayMonth(date));
 
   return {
+    formatDate,
+
     formatRelativeDate(date) {
       if (date === today) return t('health.today');
       if (date === addDaysToDate(today, -1)) return t('health.yesterday');
-      return isDistant(date) ? formatFullDate(date) : formatDayMonth(date);
+      return formatDate(date);
     },
 
     /** Returns the timeLabels of ChartFrame for the start, middle and end of a range. */

@@ -2,6 +2,8 @@
 // only copy of these samples.
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
+import { hasHeartRate } from '../domain/health/heartRate';
+import { isRecordedNight } from '../domain/health/sleep';
 import {
   findHeartRateNote,
   findLowActivityNote,
@@ -59,24 +61,31 @@ export function useSampleRefresh(metric) {
   };
 }
 
-/** Returns { notes: [{ metric, figures }], isPending, hasError }. */
+/**
+ * Returns { notes: [{ metric, figures }], isPending, isConclusive }. isConclusive is false when an
+ * empty `notes` could result from failed reads or a lack of samples.
+ */
 export function useSmartNotes() {
   const sleepQuery = useSleepNights();
   const heartRateQuery = useHeartRateDays();
   const pastDays = useActivityHistory((history) => history.pastDays);
-  // After a failed read the cache can lack recent days, which would look like low activity.
-  const hasSyncError = useActivityStatus((status) => status.hasSyncError);
-  const isTodayRestDay = useSettings().restDates.includes(useToday());
+  const today = useToday();
+  // Until today's sync ends, the cache can lack recent days, which would look like low activity.
+  const isActivityCurrent = useActivityStatus((status) => status.syncDate === today);
+  const isTodayRestDay = useSettings().restDates.includes(today);
 
+  const nights = sleepQuery.data ?? [];
+  const heartRateDays = heartRateQuery.data ?? [];
+  const hasSamples = nights.some(isRecordedNight) || heartRateDays.some(hasHeartRate);
   const notes = Object.entries({
-    sleep: findShortSleepNote(sleepQuery.data ?? []),
-    heartRate: findHeartRateNote(heartRateQuery.data ?? []),
-    activity: hasSyncError ? null : findLowActivityNote(pastDays, { isTodayRestDay }),
+    sleep: findShortSleepNote(nights),
+    heartRate: findHeartRateNote(heartRateDays),
+    activity: isActivityCurrent && findLowActivityNote(pastDays, { isTodayRestDay }),
   }).flatMap(([metric, figures]) => (figures ? [{ metric, figures }] : []));
 
   return {
     notes,
     isPending: sleepQuery.isPending || heartRateQuery.isPending,
-    hasError: sleepQuery.isError || heartRateQuery.isError || hasSyncError,
+    isConclusive: isActivityCurrent && !sleepQuery.isError && !heartRateQuery.isError && hasSamples,
   };
 }

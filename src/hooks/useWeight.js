@@ -1,5 +1,5 @@
 // The weight plan query, the weight writes and the formatting of weights in the user's units.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
@@ -33,6 +33,12 @@ export function useWeightWrites(storedEntry, onWritten) {
   const { refreshSamples } = useSampleRefresh('weight');
   const [clientId] = useState(() => storedEntry?.clientId ?? uuid.v4());
   const [failure, setFailure] = useState(null);
+  const [isWritten, setIsWritten] = useState(false);
+
+  // An effect does not run after unmounting, so a slow write cannot close a later sheet.
+  useEffect(() => {
+    if (isWritten) onWritten();
+  }, [isWritten, onWritten]);
 
   function createActionOptions(successMessage, failureName) {
     return {
@@ -43,7 +49,7 @@ export function useWeightWrites(storedEntry, onWritten) {
         refreshSamples();
         cues.playHaptic('success');
         showToast(successMessage);
-        onWritten();
+        setIsWritten(true);
       },
     };
   }

@@ -14,12 +14,12 @@ import LineSeries from './LineSeries';
 const MARKER_RADIUS = 5.5;
 // Keeps a marker on the first or last date inside the plot.
 const EDGE_INSET = 8;
-// Keeps the axis values whole, and stops a small change from filling the chart.
-const MIN_VALUE_SPAN = 3;
+// The smallest span whose axis values are whole numbers.
+const DEFAULT_MIN_VALUE_SPAN = 3;
 
-function calculateValueDomain(values) {
+function calculateValueDomain(values, minSpan) {
   const [minValue, maxValue] = extent(values);
-  const padding = Math.max(0, MIN_VALUE_SPAN - (maxValue - minValue)) / 2;
+  const padding = Math.max(0, minSpan - (maxValue - minValue)) / 2;
   return [minValue - padding, maxValue + padding];
 }
 
@@ -28,6 +28,7 @@ function calculateValueDomain(values) {
  * - series: [{ points, color, hasLine?, hasArea?, hasDots?, isDashed? }], drawn in order. A point is
  *   { date, value }, and a null `value` is a gap. The first series is the one that is inspected; it
  *   has at least one value.
+ * - minValueSpan: the least span of the value axis, so that a small change does not fill the chart.
  * - onSelect: receives the inspected date, or null when selectedDate is tapped again. Without a
  *   selection, the marker is on the last value.
  * The remaining props are those of ChartFrame.
@@ -35,6 +36,7 @@ function calculateValueDomain(values) {
 export default function LineChart({
   range,
   series,
+  minValueSpan = DEFAULT_MIN_VALUE_SPAN,
   markerColor = series[0].color,
   selectedDate,
   onSelect,
@@ -115,7 +117,7 @@ export default function LineChart({
 
   return (
     <ChartFrame
-      domain={calculateValueDomain([...values, frameProps.referenceValue])}
+      domain={calculateValueDomain([...values, frameProps.referenceValue], minValueSpan)}
       timeLabels={listAxisLabels(range)}
       renderPlot={renderPlot}
       {...frameProps}

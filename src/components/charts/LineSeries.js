@@ -4,7 +4,6 @@ import { useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 
-const LINE_WIDTH = 2.5;
 const DASH_PATTERN = [2, 6];
 const DENSE_POINT_COUNT = 60;
 
@@ -52,6 +51,7 @@ export default function LineSeries({
 }) {
   const stroke = useTheme().colors[color];
   const gradientId = useId();
+  const isDense = points.length > DENSE_POINT_COUNT;
   // A point between two gaps has no line, so it always gets a dot.
   const dots = points.filter(hasDots ? hasValue : isIsolated);
 
@@ -73,7 +73,7 @@ export default function LineSeries({
           d={buildLinePath(points)}
           fill="none"
           stroke={stroke}
-          strokeWidth={LINE_WIDTH}
+          strokeWidth={isDense ? 2 : 2.5}
           strokeLinecap="round"
           strokeLinejoin="round"
           strokeDasharray={isDashed ? DASH_PATTERN : undefined}
@@ -83,7 +83,7 @@ export default function LineSeries({
         <Path
           d={buildDotPath(dots)}
           stroke={stroke}
-          strokeWidth={dots.length > DENSE_POINT_COUNT ? 3.5 : 6}
+          strokeWidth={isDense ? 3.5 : 6}
           strokeLinecap="round"
           strokeOpacity={hasLine ? 1 : 0.7}
         />

@@ -2,7 +2,7 @@
 import { extent } from 'd3-array';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
-import { calculateAverageBpm } from '../../domain/health/heartRate';
+import { calculateAverageBpm, hasHeartRate } from '../../domain/health/heartRate';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useHeartRateDays } from '../../hooks/useHealth';
 import LineChart from '../charts/LineChart';
@@ -14,16 +14,13 @@ import MetricContent from './MetricContent';
 import NoSamplesState from './NoSamplesState';
 
 const DAY_COUNTS = [7, 30, 90];
-
-function hasReading({ bpm }) {
-  return bpm !== null;
-}
+const MIN_AXIS_SPAN_BPM = 12;
 
 function HeartRateChart({ days }) {
   const { t, formatNumber } = useLocale();
   const { formatRelativeDate } = useDateLabels();
   const [selectedDate, setSelectedDate] = useState(null);
-  const shownDay = days.find(({ date }) => date === selectedDate) ?? days.findLast(hasReading);
+  const shownDay = days.find(({ date }) => date === selectedDate) ?? days.findLast(hasHeartRate);
   if (!shownDay) return <EmptyPeriodState metric="heartRate" />;
 
   const average = calculateAverageBpm(days);
@@ -41,6 +38,7 @@ function HeartRateChart({ days }) {
       </ChartReadout>
       <LineChart
         height={120}
+        minValueSpan={MIN_AXIS_SPAN_BPM}
         range={{ startDate: days[0].date, endDate: days.at(-1).date }}
         series={[
           {
@@ -73,7 +71,7 @@ export default function HeartRateCard() {
     <MetricCard metric="heartRate" testID="heart-rate-card">
       <MetricContent metric="heartRate" query={query}>
         {(days) =>
-          days.some(hasReading) ? (
+          days.some(hasHeartRate) ? (
             <>
               <SegmentedControl options={options} value={dayCount} onChange={setDayCount} />
               <HeartRateChart key={dayCount} days={days.slice(-dayCount)} />

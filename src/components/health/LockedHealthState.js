@@ -8,8 +8,8 @@ export default function LockedHealthState({ testID }) {
 
   return (
     <>
-      <Notice message={t('health.lockedNotice')} />
       <HealthAccessCard testID={testID} />
+      <Notice message={t('health.lockedNotice')} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 // Sleep per night over a week or a month.
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
+import { isRecordedNight } from '../../domain/health/sleep';
 import { useSleepNights } from '../../hooks/useHealth';
 import { SegmentedControl } from '../common';
 import MetricCard from './MetricCard';
@@ -24,7 +25,7 @@ export default function SleepCard() {
     <MetricCard metric="sleep" testID="sleep-card">
       <MetricContent metric="sleep" query={query}>
         {(nights) =>
-          nights.some(({ minutes }) => minutes !== null) ? (
+          nights.some(isRecordedNight) ? (
             <>
               <SegmentedControl options={options} value={period} onChange={setPeriod} />
               <SleepChart key={period} nights={nights.slice(-NIGHT_COUNTS[period])} />

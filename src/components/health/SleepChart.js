@@ -3,7 +3,7 @@ import { mean, sum } from 'd3-array';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday } from '../../domain/dates';
-import { isShortNight, SHORT_NIGHT_MINUTES } from '../../domain/health/sleep';
+import { isRecordedNight, isShortNight, SHORT_NIGHT_MINUTES } from '../../domain/health/sleep';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import BarChart from '../charts/BarChart';
 import { Chip, Divider, StatRow } from '../common';
@@ -54,7 +54,7 @@ function NightReadout({ night }) {
 export default function SleepChart({ nights }) {
   const { t, formatDayMonth, formatDigits, formatWeekday } = useLocale();
   const [selectedIndex, setSelectedIndex] = useState(null);
-  const recordedNights = nights.filter(({ minutes }) => minutes !== null);
+  const recordedNights = nights.filter(isRecordedNight);
   if (recordedNights.length === 0) return <EmptyPeriodState metric="sleep" />;
 
   const averageMinutes = mean(recordedNights, ({ minutes }) => minutes);

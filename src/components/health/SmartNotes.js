@@ -1,7 +1,7 @@
 // The smart notes that apply now, each with the user's figures and one suggestion.
 import { StyleSheet, View } from 'react-native';
 import { HEALTH_METRICS } from '../../constants/healthMetrics';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useSmartNotes } from '../../hooks/useHealth';
 import { AppText, Card, IconTile, LoadingState, SkeletonBlock } from '../common';
@@ -30,7 +30,7 @@ function NoteCard({ icon, color, title, message, footnote, testID }) {
 
 export default function SmartNotes() {
   const { t, formatDigits } = useLocale();
-  const { notes, isPending, hasError } = useSmartNotes();
+  const { notes, isPending, isConclusive } = useSmartNotes();
 
   if (notes.length > 0) {
     return notes.map(({ metric, figures }) => (
@@ -48,12 +48,19 @@ export default function SmartNotes() {
   if (isPending) {
     return (
       <LoadingState>
-        <SkeletonBlock height={108} radius="card" />
+        <Card style={styles.card}>
+          <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} radius="tile" />
+          <View style={styles.skeletonLines}>
+            <SkeletonBlock width="60%" height={20} />
+            <SkeletonBlock height={14} />
+            <SkeletonBlock width="80%" height={14} />
+          </View>
+        </Card>
       </LoadingState>
     );
   }
   return (
-    !hasError && (
+    isConclusive && (
       <NoteCard
         icon="leaf"
         title={t('health.notes.none.title')}
@@ -66,5 +73,6 @@ export default function SmartNotes() {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   texts: { flex: 1, gap: spacing.xxs },
+  skeletonLines: { flex: 1, gap: spacing.md, paddingVertical: spacing.xs },
   footnote: { marginTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 // Adds a weight, or edits or deletes `storedEntry`. A failed write keeps the sheet and its input.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { parseWeightKg } from '../../domain/weight/weightEntry';
@@ -21,6 +21,7 @@ export default function WeightSheet({ storedEntry, onClose }) {
   const latestEntry = useWeightHistory().data?.entries[0];
   const { saveEntry, deleteEntry, failure } = useWeightWrites(storedEntry, onClose);
 
+  const inputRef = useRef(null);
   const initialText = storedEntry ? formatWeightValue(storedEntry.kg) : '';
   const initialDate = storedEntry?.date ?? today;
   const [text, setText] = useState(initialText);
@@ -74,11 +75,12 @@ export default function WeightSheet({ storedEntry, onClose }) {
       subtitle={t('weight.entry.subtitle', { storeName })}
       footer={footer}
       isDirty={text !== initialText || date !== initialDate}
+      onOpen={storedEntry ? undefined : () => inputRef.current.focus()}
       onClose={onClose}
     >
       {failure && <WriteFailureNotice failure={failure} />}
       <TextField
-        autoFocus={!storedEntry}
+        ref={inputRef}
         selectTextOnFocus
         inputMode="decimal"
         label={t('health.weight.title')}

@@ -13,7 +13,7 @@ export default function WeightTrendCard({ days }) {
   const period = selectedPeriod ?? chooseWeightPeriod(days, today);
 
   return (
-    <Card latticeColor="cyan">
+    <Card>
       <WeightTrendChart
         key={`${period} ${days.length}`}
         days={days}

@@ -23,7 +23,7 @@ export default function WeightTrendChart({
   testID,
 }) {
   const { t } = useLocale();
-  const { formatRelativeDate } = useDateLabels();
+  const { formatDate, formatRelativeDate } = useDateLabels();
   const { weightUnit, formatWeight, formatWeightChange, formatWeightValue } = useWeightFormatters();
   const unitKg = getWeightUnitKg(useSettings().units);
   const range = getWeightPeriodRange(period, days, useToday());
@@ -55,7 +55,7 @@ export default function WeightTrendChart({
         {change && (
           <Chip
             color="cyan"
-            label={t(`weight.chart.change.${period}`, { change, monthCount: 3 })}
+            label={t('weight.chart.change', { change, date: formatDate(firstDay.date) })}
           />
         )}
       </ChartReadout>

@@ -2,6 +2,10 @@
 import { mean, rollup } from 'd3-array';
 import { listDates, toLocalDate } from '../dates';
 
+export function hasHeartRate({ bpm }) {
+  return bpm > 0;
+}
+
 /** Ignores entries whose bpm is null. Returns undefined when no entry has a value. */
 export function calculateAverageBpm(entries) {
   return mean(entries, ({ bpm }) => bpm);
@@ -9,10 +13,8 @@ export function calculateAverageBpm(entries) {
 
 /** Returns { date, bpm } for each date of `range`. A date without a sample has a null bpm. */
 export function buildHeartRateDays(samples, range) {
-  const bpmByDate = rollup(
-    samples.filter(({ bpm }) => bpm > 0),
-    calculateAverageBpm,
-    ({ time }) => toLocalDate(time),
+  const bpmByDate = rollup(samples.filter(hasHeartRate), calculateAverageBpm, ({ time }) =>
+    toLocalDate(time),
   );
   return listDates(range).map((date) => ({ date, bpm: bpmByDate.get(date) ?? null }));
 }

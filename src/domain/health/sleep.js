@@ -53,6 +53,10 @@ export function buildSleepNights(samples, range) {
   });
 }
 
-export function isShortNight({ minutes }) {
-  return minutes !== null && minutes < SHORT_NIGHT_MINUTES;
+export function isRecordedNight({ minutes }) {
+  return minutes !== null;
+}
+
+export function isShortNight(night) {
+  return isRecordedNight(night) && night.minutes < SHORT_NIGHT_MINUTES;
 }
