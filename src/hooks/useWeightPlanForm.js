@@ -2,6 +2,7 @@
 import { useFormik } from 'formik';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 import { HEIGHT_LIMITS_CM, WEEKLY_PACES_KG } from '../domain/weight/weightLimits';
 import { calculatePlanProjection, MIN_AGE, MIN_BMI } from '../domain/weight/weightPlan';
 import { parsePlanForm, toHeightFields } from '../domain/weight/weightPlanForm';
@@ -21,6 +22,7 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
   const { weightUnit, formatWeight, formatWeightValue, formatRangeError } = useWeightFormatters();
   const { heightCm: storedHeightCm, units, sex } = useSettings();
   const context = { currentKg, storedHeightCm, units, sex, today: useToday() };
+  const showToast = useToast();
   const startPlan = useAction(useServices().health.startWeightPlan, { onSuccess: onStarted });
 
   const heightFields = storedHeightCm ? toHeightFields(storedHeightCm, units) : {};
@@ -63,8 +65,15 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
     };
   }
 
+  function handleSubmit() {
+    // The invalid field can be outside the visible part of the screen.
+    if (!input) showToast(t('weight.form.hasErrors'), { isError: true });
+    formik.handleSubmit();
+  }
+
   return {
     formik,
+    handleSubmit,
     getTextFieldProps,
     input,
     projection: input && calculatePlanProjection(input),

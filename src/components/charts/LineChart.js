@@ -75,7 +75,7 @@ export default function LineChart({
   // The drag fails on vertical movement, so that the screen still scrolls.
   const gesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-8, 8]).failOffsetY([-12, 12]).onUpdate(handleDrag),
-    Gesture.Tap().runOnJS(true).maxDistance(12).withTestId(`${testID}-tap`).onStart(handleTap),
+    Gesture.Tap().runOnJS(true).maxDistance(12).withTestId(`${testID}-tap`).onEnd(handleTap),
   );
 
   function renderPlot({ scaleY }) {

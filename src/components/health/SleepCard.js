@@ -17,7 +17,7 @@ export default function SleepCard() {
   const [period, setPeriod] = useState('week');
   const options = Object.keys(NIGHT_COUNTS).map((value) => ({
     value,
-    label: t(`health.periods.${value}`),
+    label: t(`health.sleep.periods.${value}`),
     testID: `sleep-period-${value}`,
   }));
 

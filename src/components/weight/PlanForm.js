@@ -50,17 +50,18 @@ export default function PlanForm({ header, latestDay, previousPlan, onAddWeight,
   const { t } = useLocale();
   const { formatRelativeDate } = useDateLabels();
   const { weightUnit, formatWeight } = useWeightFormatters();
-  const { formik, getTextFieldProps, input, projection, isSaving } = useWeightPlanForm({
-    currentKg: latestDay.kg,
-    previousPlan,
-    onStarted,
-  });
+  const { formik, handleSubmit, getTextFieldProps, input, projection, isSaving } =
+    useWeightPlanForm({
+      currentKg: latestDay.kg,
+      previousPlan,
+      onStarted,
+    });
 
   const footer = (
     <Button
       label={t(previousPlan?.state === 'active' ? 'weight.form.restart' : 'weight.form.start')}
       isLoading={isSaving}
-      onPress={formik.handleSubmit}
+      onPress={handleSubmit}
       testID="weight-plan-start"
     />
   );

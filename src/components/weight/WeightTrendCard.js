@@ -7,7 +7,7 @@ import { Card, SegmentedControl } from '../common';
 import WeightTrendChart from './WeightTrendChart';
 
 export default function WeightTrendCard({ days }) {
-  const { t } = useLocale();
+  const { t, formatDigits } = useLocale();
   const today = useToday();
   const [selectedPeriod, setSelectedPeriod] = useState(null);
   const period = selectedPeriod ?? chooseWeightPeriod(days, today);
@@ -25,7 +25,7 @@ export default function WeightTrendCard({ days }) {
       <SegmentedControl
         options={WEIGHT_PERIODS.map((value) => ({
           value,
-          label: t(`health.periods.${value}`, { monthCount: 3 }),
+          label: formatDigits(t(`weight.periods.${value}`)),
           testID: `weight-period-${value}`,
         }))}
         value={period}

@@ -1,4 +1,5 @@
 // Says why a weight write failed and, when access is the reason, offers the action that grants it.
+import { View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
@@ -24,13 +25,14 @@ export default function WriteFailureNotice({ failure }) {
   const reason = accessState === 'providerMissing' ? accessState : failure;
 
   return (
-    <Notice
-      icon="alert-circle"
-      color="red"
-      message={t(`weight.entry.${reason}`, { storeName })}
-      actionLabel={t(`healthAccess.${accessProblem}.action`)}
-      onAction={failure === 'refused' || !isSetUp ? grantAccess.run : undefined}
-      testID="weight-failure"
-    />
+    <View role="alert" aria-live="assertive">
+      <Notice
+        icon="alert-circle"
+        color="red"
+        message={t(`weight.entry.${reason}`, { storeName })}
+        actionLabel={t(`healthAccess.${accessProblem}.action`)}
+        onAction={failure === 'refused' || !isSetUp ? grantAccess.run : undefined}
+      />
+    </View>
   );
 }
