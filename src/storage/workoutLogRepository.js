@@ -4,3 +4,16 @@
 export function listWorkoutLogs(database) {
   return database.selectRows('SELECT * FROM workout_logs ORDER BY started_at DESC');
 }
+
+/** Resolves with the date on which `workoutId` was last done, or null. */
+export async function readLastWorkoutDate(database, workoutId) {
+  const row = await database.selectRow(
+    'SELECT MAX(date) AS date FROM workout_logs WHERE workout_id = ?',
+    [workoutId],
+  );
+  return row.date;
+}
+
+export function insertWorkoutLog(database, log) {
+  return database.insertRows('workout_logs', [log], { onConflict: 'IGNORE' });
+}

@@ -48,6 +48,19 @@ export function getPlanDayStatus(enrollment, today) {
   return elapsedDayCount < scheduledGap ? 'rest' : 'due';
 }
 
+export function findActiveEnrollment(enrollments) {
+  return enrollments.find(({ state }) => state === 'active');
+}
+
+/** Returns the active enrollment in `planKey`, else a completed one, else undefined. */
+export function findPlanEnrollment(planKey, enrollments) {
+  const planEnrollments = enrollments.filter((enrollment) => enrollment.planKey === planKey);
+  return (
+    findActiveEnrollment(planEnrollments) ??
+    planEnrollments.find(({ state }) => state === 'completed')
+  );
+}
+
 export function isPlanCompleted(planKey, enrollments) {
   return enrollments.some((entry) => entry.planKey === planKey && entry.state === 'completed');
 }

@@ -1,0 +1,94 @@
+import { advancePreviewClock } from '../support/advancePreviewClock';
+import { captureScreen } from '../support/captureScreen';
+
+const EMPTY_SCENARIO = { name: 'empty-store' };
+const CUSTOM_SHEET = ['workouts-custom', 'custom-workout'];
+// The returning user's custom workout has a long Arabic name. Its second step has repetitions.
+const CUSTOM_PLAYER = [...CUSTOM_SHEET, 'workout-start'];
+const REP_STEP = [...CUSTOM_PLAYER, 'session-skip', 'session-skip', 'session-skip'];
+const PLAN_EXERCISE = ['plan-hero-start', 'session-skip'];
+
+async function clickTestIds(page, testIDs) {
+  for (const testID of testIDs) {
+    await page.getByTestId(testID).filter({ visible: true }).last().click();
+  }
+}
+
+/** Opens the Workouts tab, clicks `testIDs` in order, then calls the optional `finish`. */
+function captureWorkoutScreen(name, testIDs, { scenario, finish } = {}) {
+  captureScreen(name, {
+    scenario,
+    async navigate({ page, preview }) {
+      await clickTestIds(page, ['tab-workouts', ...testIDs]);
+      await finish?.({ page, preview });
+    },
+  });
+}
+
+captureWorkoutScreen('workouts-plans', []);
+captureWorkoutScreen('workouts-no-plan', [], { scenario: EMPTY_SCENARIO });
+captureWorkoutScreen('workouts-sessions', ['workouts-sessions']);
+captureWorkoutScreen('workouts-preview', ['workouts-sessions', 'workout-full-body-basics']);
+captureWorkoutScreen('workouts-custom', ['workouts-custom']);
+captureWorkoutScreen('workouts-custom-empty', ['workouts-custom'], { scenario: EMPTY_SCENARIO });
+captureWorkoutScreen('workouts-custom-preview', CUSTOM_SHEET);
+captureWorkoutScreen('workouts-custom-delete', [...CUSTOM_SHEET, 'workout-delete']);
+captureWorkoutScreen('workouts-resume', [
+  ...REP_STEP,
+  'header-back',
+  'session-later',
+  'workouts-plans',
+]);
+captureWorkoutScreen('workouts-log', ['open-workout-log']);
+captureWorkoutScreen('workouts-log-empty', ['open-workout-log'], { scenario: EMPTY_SCENARIO });
+captureScreen('workouts-today-card', {
+  navigate: async ({ page }) => {
+    await page.getByTestId('today-steps').waitFor();
+    await page.getByTestId('today-workout').hover();
+  },
+});
+
+captureWorkoutScreen('plan-active', ['plan-hero']);
+captureWorkoutScreen('plan-not-started', ['plan-beginner-male'], { scenario: EMPTY_SCENARIO });
+captureWorkoutScreen('plan-abandon', ['plan-hero', 'plan-abandon']);
+
+captureWorkoutScreen('library', ['open-library']);
+captureWorkoutScreen('library-exercise', ['open-library', 'exercise-leg-swings']);
+captureWorkoutScreen('library-no-match', ['open-library'], {
+  finish: ({ page }) => page.getByTestId('library-search').fill('xyz'),
+});
+
+captureWorkoutScreen('builder-empty', ['open-builder', 'builder-save']);
+captureWorkoutScreen('builder-picker', ['open-builder', 'builder-add', 'exercise-arm-circles']);
+captureWorkoutScreen('builder-steps', [...CUSTOM_SHEET, 'workout-edit']);
+captureWorkoutScreen('builder-invalid', [...CUSTOM_SHEET, 'workout-edit', 'step-summary'], {
+  async finish({ page }) {
+    await page.getByTestId('step-amount').fill('5');
+    await page.getByTestId('builder-save').click();
+  },
+});
+
+captureWorkoutScreen('session-ready', ['plan-hero-start']);
+captureWorkoutScreen('session-exercise', PLAN_EXERCISE);
+captureWorkoutScreen('session-paused', [...PLAN_EXERCISE, 'session-pause']);
+captureWorkoutScreen('session-sound', [...PLAN_EXERCISE, 'session-sound']);
+captureWorkoutScreen('session-reps', REP_STEP);
+captureWorkoutScreen('session-rest', [...REP_STEP, 'session-done']);
+captureWorkoutScreen('session-quit', [...REP_STEP, 'session-done', 'header-back']);
+captureWorkoutScreen(
+  'session-side-change',
+  ['workouts-sessions', 'workout-before-walk', 'workout-start', ...Array(7).fill('session-skip')],
+  {
+    async finish({ page, preview }) {
+      await advancePreviewClock(preview, 21);
+      await page.getByTestId('session-side-second').waitFor();
+    },
+  },
+);
+captureWorkoutScreen('session-summary', PLAN_EXERCISE, {
+  async finish({ page, preview }) {
+    await advancePreviewClock(preview, 200);
+    await page.getByTestId('session-done').waitFor();
+    await clickTestIds(page, ['header-back', 'dialog-confirm', 'session-summary']);
+  },
+});

@@ -1,0 +1,80 @@
+// A saved session: its figures, its effect on the plan and the state of its health store write.
+import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { getPlanProgress } from '../../domain/workouts/enrollment';
+import { getLocalizedField } from '../../domain/workouts/localizedField';
+import { AppText, Card, CardHeader, Icon, Notice, StatRow } from '../common';
+import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
+import StarHero from '../onboarding/StarHero';
+import PlanProgressBar from '../plans/PlanProgressBar';
+import { formatWorkoutName } from '../workouts/workoutText';
+
+function getOutcome({ log, stepCount, planResult }) {
+  if (planResult?.enrollment.state === 'completed') return 'planCompleted';
+  return log.completedSteps === stepCount ? 'completed' : 'partial';
+}
+
+function PlanResultCard({ enrollment, isDayCounted }) {
+  const { t, language } = useLocale();
+  const progress = getPlanProgress(enrollment);
+
+  return (
+    <Card>
+      <CardHeader icon="flag" title={getLocalizedField(progress.plan, 'name', language)} />
+      <PlanProgressBar progress={progress} />
+      {!isDayCounted && <Notice message={t('session.summary.dayNotCounted')} />}
+    </Card>
+  );
+}
+
+export default function SessionSummary({ summary }) {
+  const locale = useLocale();
+  const { t, formatDuration, formatNumber } = locale;
+  const { log, stepCount, planResult } = summary;
+  const outcome = getOutcome(summary);
+  const [icon, color] = outcome === 'planCompleted' ? ['trophy', 'amber'] : ['checkmark', 'accent'];
+
+  const stats = [
+    {
+      icon: 'time',
+      color: 'minutes',
+      value: formatDuration(log.activeSec),
+      label: t('session.summary.duration'),
+    },
+    {
+      value: t('session.summary.stepCount', { completed: log.completedSteps, total: stepCount }),
+      label: t('workouts.stats.exercises'),
+    },
+    { icon: 'flame', color: 'orange', value: formatNumber(log.kcal), label: t('common.kcalUnit') },
+  ];
+
+  return (
+    <View style={styles.summary} testID="session-summary">
+      <Animated.View entering={ZoomIn}>
+        <StarHero color={color}>
+          <Icon name={icon} size={64} color={color} />
+        </StarHero>
+      </Animated.View>
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading" align="center">
+          {t(`session.summary.title.${outcome}`)}
+        </AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale)}
+        </AppText>
+      </View>
+      <Card>
+        <StatRow stats={stats} />
+      </Card>
+      {planResult && <PlanResultCard {...planResult} />}
+      <HealthWriteNotice id={log.id} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.lg },
+  titles: { marginBottom: spacing.md },
+});

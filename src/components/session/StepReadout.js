@@ -1,0 +1,61 @@
+// The large figure: a countdown, or the repetitions with their Done button.
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import { PHASE_HUES } from '../../constants/workoutPalette';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { getCurrentStep, isRepStepActive } from '../../domain/session/stateMachine';
+import { getExercise } from '../../domain/workouts/exercises';
+import { useSessionState } from '../../hooks/useWorkouts';
+import { isolateLtr } from '../../i18n/bidi';
+import { AppText, Button, Row } from '../common';
+import { formatStepAmount } from '../workouts/workoutText';
+
+function Countdown({ phase, variant }) {
+  const { formatDuration } = useLocale();
+  const remainingSec = useSessionState((state) => state.playback?.remainingSec);
+  const color = phase === 'exercise' ? 'onSurface' : PHASE_HUES[phase];
+
+  return (
+    <AppText role="timer" variant={variant} color={color} align="center" testID="session-timer">
+      {formatDuration(remainingSec)}
+    </AppText>
+  );
+}
+
+export default function StepReadout({ session, isCompact }) {
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
+  const { completeRepStep } = useServices().session;
+  const variant = isCompact ? 'counter' : 'timer';
+  if (!isRepStepActive(session)) return <Countdown phase={session.phase} variant={variant} />;
+
+  const step = getCurrentStep(session);
+  return (
+    <Row gap="lg">
+      <Row accessible aria-label={formatStepAmount(step, locale)} isWrapping style={styles.amount}>
+        <AppText variant={variant} testID="session-reps">
+          {isolateLtr(`×${formatNumber(step.amount)}`)}
+        </AppText>
+        {getExercise(step.exerciseKey).isOneSided && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('session.perSide')}
+          </AppText>
+        )}
+      </Row>
+      <Button
+        icon="checkmark"
+        label={t('common.done')}
+        onPress={completeRepStep}
+        style={[styles.done, !isCompact && styles.tall]}
+        testID="session-done"
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', rowGap: 0 },
+  done: { width: '45%' },
+  tall: { minHeight: sizes.button + spacing.md },
+});

@@ -1,0 +1,29 @@
+// Every exercise, with search and filters.
+import { useState } from 'react';
+import { Icon, Screen, StackHeader } from '../../components/common';
+import ExerciseSheet from '../../components/workouts/ExerciseSheet';
+import LibraryList from '../../components/workouts/LibraryList';
+import ThumbnailCard from '../../components/workouts/ThumbnailCard';
+import { useLocale } from '../../context/LocaleContext';
+
+export default function LibraryScreen() {
+  const { t } = useLocale();
+  const [openExerciseKey, setOpenExerciseKey] = useState(null);
+
+  const renderExercise = ({ key }, cardProps) => (
+    <ThumbnailCard
+      {...cardProps}
+      trailing={<Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}
+      onPress={() => setOpenExerciseKey(key)}
+    />
+  );
+
+  return (
+    <Screen header={<StackHeader title={t('workouts.library.title')} />} isScrollable={false}>
+      <LibraryList renderExercise={renderExercise} />
+      {openExerciseKey && (
+        <ExerciseSheet exerciseKey={openExerciseKey} onClose={() => setOpenExerciseKey(null)} />
+      )}
+    </Screen>
+  );
+}
