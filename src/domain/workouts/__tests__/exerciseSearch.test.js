@@ -1,0 +1,46 @@
+import { filterLibrary } from '../exerciseSearch';
+
+function listMatchingKeys(filters) {
+  return filterLibrary(filters).map(({ key }) => key);
+}
+
+test.each([
+  ['diacritics in the query', 'قُرْفُصَاءُ السُّومو', 'sumo-squat'],
+  ['diacritics in the name', 'تسلق', 'mountain-climber'],
+  ['hamza on alif', 'الاندفاع الامامي', 'forward-lunge'],
+  ['hamza on yaa', 'الضغط على الحايط', 'wall-push-up'],
+  ['a missing final hamza', 'قرفصا السومو', 'sumo-squat'],
+  ['taa marbuta', 'وضعيه الطفل', 'child-pose'],
+  ['alif maqsura', 'المشى فى المكان', 'march-in-place'],
+  ['tatweel', 'كوبـــرا', 'cobra-stretch'],
+  ['an added definite article', 'الملاكمة', 'shadow-boxing'],
+  ['word order and spaces', '  جانبي   بلانك ', 'side-plank'],
+  ['case and hyphens', 'PIKE PUSHUP', 'pike-push-up'],
+  ['a straight apostrophe', "child's", 'child-pose'],
+])('ignores %s', (_, query, expectedKey) => {
+  expect(listMatchingKeys({ query })).toEqual([expectedKey]);
+});
+
+test('matches a colloquial keyword', () => {
+  expect(listMatchingKeys({ query: 'لانجز' })).toEqual([
+    'forward-lunge',
+    'reverse-lunge',
+    'side-lunge',
+  ]);
+});
+
+test('combines the query with bodyArea', () => {
+  expect(listMatchingKeys({ query: 'squat', bodyArea: 'cardio' })).toEqual(['squat-jump']);
+});
+
+test('excludes jumping on request', () => {
+  expect(listMatchingKeys({ bodyArea: 'cardio', isJumpingExcluded: true })).toEqual([
+    'mountain-climber',
+    'step-jacks',
+    'shadow-boxing',
+  ]);
+});
+
+test('returns all 60 for a blank query', () => {
+  expect(listMatchingKeys({ query: ' ' })).toHaveLength(60);
+});

@@ -1,0 +1,59 @@
+import { advanceClock, startServices } from '../../../../test/startServices';
+import {
+  createCustomWorkoutRows,
+  createEnrollmentRows,
+  TIMED_WORKOUT,
+} from '../../../../test/workoutFixtures';
+
+async function startWorkoutService(tableRows) {
+  return (await startServices({ tableRows })).services.workouts;
+}
+
+test('saving with an existing id replaces the workout and trims its name', async () => {
+  const workouts = await startWorkoutService(createCustomWorkoutRows());
+
+  await workouts.saveCustomWorkout({ ...TIMED_WORKOUT, name: ' Night ' });
+
+  expect(await workouts.listCustomWorkouts()).toMatchObject([
+    { id: 'custom-1', name: 'Night', isCustom: true },
+  ]);
+});
+
+test('saving rejects a workout without steps', async () => {
+  const workouts = await startWorkoutService();
+  await expect(workouts.saveCustomWorkout({ name: 'Empty', steps: [] })).rejects.toThrow(
+    '"steps" must contain at least 1 items',
+  );
+});
+
+test('a duplicate is listed before its original', async () => {
+  const workouts = await startWorkoutService(createCustomWorkoutRows());
+
+  await workouts.duplicateCustomWorkout(TIMED_WORKOUT);
+
+  expect(await workouts.listCustomWorkouts()).toMatchObject([
+    { name: 'Evening (copy)', steps: TIMED_WORKOUT.steps },
+    { name: 'Evening' },
+  ]);
+});
+
+test('a log keeps the name of a deleted workout', async () => {
+  const { services } = await startServices({ tableRows: createCustomWorkoutRows() });
+  await services.session.startSession(TIMED_WORKOUT);
+
+  await services.workouts.deleteCustomWorkout('custom-1');
+  await advanceClock(85000);
+
+  expect(await services.workouts.listWorkoutLogs()).toMatchObject([{ workoutName: 'Evening' }]);
+});
+
+test('starting a plan abandons the active one', async () => {
+  const workouts = await startWorkoutService(createEnrollmentRows('beginner-male', ['1-1']));
+
+  await workouts.startPlan('ramadan-male');
+
+  expect(await workouts.listEnrollments()).toMatchObject([
+    { planKey: 'ramadan-male', state: 'active', startDate: '2027-01-13', completedDays: [] },
+    { planKey: 'beginner-male', state: 'abandoned', endDate: '2027-01-13', completedDays: ['1-1'] },
+  ]);
+});

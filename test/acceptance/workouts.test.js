@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceClock,
+  dismissCelebrations,
+  enterText,
+  pressControl,
+  pressTestId,
+} from '../renderApp';
+import { pickExercises, renderSessionPlayer, renderWorkoutsTab } from '../workoutSteps';
+
+test('acceptance check 4: a custom workout is created, edited and deleted', async () => {
+  await renderWorkoutsTab();
+
+  await pressControl('New workout');
+  await enterText('Workout name', 'Morning');
+  await pickExercises(['march-in-place', 'arm-circles', 'side-bends']);
+  await pressControl('Save');
+  await pressControl(/Morning.*3 exercises/);
+  await pressControl('Edit');
+  await enterText('Workout name', 'Evening');
+  await pressControl('Save');
+  await pressControl(/Evening.*3 exercises/);
+  await pressControl('Delete');
+  await pressControl('Delete workout');
+
+  expect(screen.getByTestId('custom-workouts-empty')).toBeVisible();
+});
+
+test('acceptance check 5: a rest follows the first exercise, and skipping it starts the next', async () => {
+  await renderSessionPlayer();
+
+  await advanceClock(40000);
+  expect(screen.getByTestId('session-rest')).toHaveTextContent(/Rest.*00:15/);
+
+  await pressTestId('rest-skip');
+  expect(screen.getByTestId('session-exercise')).toHaveTextContent(/Plank.*00:30/);
+});
+
+test('acceptance check 6: a completed session has a log and a health store sample', async () => {
+  const { controls, services } = await renderSessionPlayer();
+
+  await advanceClock(85000);
+  await dismissCelebrations();
+
+  expect(screen.getByText('Workout complete!')).toBeVisible();
+  expect(await services.workouts.listWorkoutLogs()).toMatchObject([{ completedSteps: 2 }]);
+  expect(controls.getState().workoutSamples).toMatchObject([{ activityType: 'strength' }]);
+});
