@@ -80,8 +80,8 @@ captureWorkoutScreen(
   ['workouts-sessions', 'workout-before-walk', 'workout-start', ...Array(7).fill('session-skip')],
   {
     async finish({ page, preview }) {
-      await advancePreviewClock(preview, 21);
-      await page.getByTestId('session-side-second').waitFor();
+      await advancePreviewClock(preview, 18);
+      await page.getByTestId('session-side-change').waitFor();
     },
   },
 );

@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceClock,
-  dismissCelebrations,
-  enterText,
-  pressControl,
-  pressTestId,
-} from '../renderApp';
+import { advanceClock, enterText, pressControl, pressTestId } from '../renderApp';
 import { pickExercises, renderSessionPlayer, renderWorkoutsTab } from '../workoutSteps';
 
 test('acceptance check 4: a custom workout is created, edited and deleted', async () => {
@@ -40,7 +34,6 @@ test('acceptance check 6: a completed session has a log and a health store sampl
   const { controls, services } = await renderSessionPlayer();
 
   await advanceClock(85000);
-  await dismissCelebrations();
 
   expect(screen.getByText('Workout complete!')).toBeVisible();
   expect(await services.workouts.listWorkoutLogs()).toMatchObject([{ completedSteps: 2 }]);

@@ -10,7 +10,7 @@ import { getPlanWorkout } from '../../domain/workouts/plans';
 import { estimateDurationMin } from '../../domain/workouts/steps';
 import { AppText, Card, CardHeader, Divider, Icon, ListRow, Row, Touchable } from '../common';
 import ExerciseThumbnail from '../workouts/ExerciseThumbnail';
-import { formatWorkoutDuration } from '../workouts/workoutText';
+import { formatWorkoutSize } from '../workouts/workoutText';
 
 const DAY_NUMBERS = Array.from({ length: DAYS_PER_WEEK }, (_, index) => index + 1);
 const STATUS_ICONS = {
@@ -89,11 +89,8 @@ export default function PlanWeek({ plan, week, isCurrent, getDayStatus, onOpenDa
             <ListRow
               key={planDay.dayKey}
               leading={<ExerciseThumbnail exerciseKey={workout.coverExerciseKey} sex={plan.sex} />}
-              title={workout.name}
-              subtitle={t('common.joined', {
-                first: t('workouts.plan.day', { day: planDay.day }),
-                second: formatWorkoutDuration(workout.steps, locale),
-              })}
+              title={t('workouts.plan.day', { day: planDay.day, name: workout.name })}
+              subtitle={formatWorkoutSize(workout.steps, locale)}
               trailing={<Icon {...STATUS_ICONS[status]} />}
               accessibilityHint={status === 'completed' ? t('workouts.plan.completed') : undefined}
               onPress={() => onOpenDay(planDay)}

@@ -30,6 +30,7 @@ function NextStepCard({ session, onOpenExercise }) {
       overline={t(restSec > 0 ? 'session.nextAfterRest' : 'session.next', { restSec })}
       title={getExerciseName(nextStep.exerciseKey, language)}
       chip={<Chip label={formatStepAmount(nextStep, locale)} />}
+      accessibilityHint={formatStepAmount(nextStep, locale)}
       onPress={() => onOpenExercise(nextStep.exerciseKey)}
     />
   );

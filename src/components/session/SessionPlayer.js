@@ -8,7 +8,6 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentStep, isSessionRunning } from '../../domain/session/stateMachine';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useCelebrationSuspension } from '../../hooks/useCelebrations';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSettings } from '../../hooks/useSettings';
 import { useSessionState } from '../../hooks/useWorkouts';
@@ -58,7 +57,6 @@ export default function SessionPlayer({ session }) {
   }
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useCelebrationSuspension();
   useBackHandler(() => openOverlay('quit'));
   // A link or a notification can take the user off this screen.
   useFocusEffect(useCallback(() => pauseSession, [pauseSession]));

@@ -1,39 +1,67 @@
 // The animation of the current or upcoming exercise, with the pause and side indicators.
 import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
 import { PHASE_HUES } from '../../constants/workoutPalette';
 import { useLocale } from '../../context/LocaleContext';
+import { useTheme } from '../../context/ThemeContext';
 import { getCurrentStep, isSessionRunning } from '../../domain/session/stateMachine';
+import { getExercise } from '../../domain/workouts/exercises';
 import { useSessionState } from '../../hooks/useWorkouts';
-import { Chip } from '../common';
+import { AppText, Chip, Icon, Row } from '../common';
 import ExerciseStage from '../workouts/ExerciseStage';
+
+/** Returns how the repetitions of `step` divide between the sides, or null. */
+function getRepSide({ exerciseKey, mode }) {
+  if (mode !== 'reps') return null;
+  const { isOneSided, isAlternating } = getExercise(exerciseKey);
+  if (isOneSided) return 'each';
+  return isAlternating ? 'alternating' : null;
+}
+
+function SideIndicator({ side }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const label = t(`session.side.${side}`);
+  if (side !== 'change') return <Chip icon="swap-horizontal" label={label} />;
+
+  // Large enough to read with the phone on the floor.
+  return (
+    <Row style={[styles.banner, { backgroundColor: colors.accent }]} testID="session-side-change">
+      <Icon name="swap-horizontal" size={28} color="onAccent" />
+      <AppText variant="title" role="alert" color="onAccent" isFixedSize>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
 
 export default function SessionStage({ session }) {
   const { t } = useLocale();
-  const side = useSessionState((state) => state.playback?.side);
+  const step = getCurrentStep(session);
+  const side = useSessionState((state) => state.playback?.side) ?? getRepSide(step);
   const isPaused = !isSessionRunning(session);
-  const isOtherSide = side === 'second';
 
   return (
     <ExerciseStage
-      exerciseKey={getCurrentStep(session).exerciseKey}
+      exerciseKey={step.exerciseKey}
       color={PHASE_HUES[session.phase]}
       isPaused={isPaused}
-      isOtherSide={isOtherSide}
+      isOtherSide={side === 'change' || side === 'second'}
       style={styles.stage}
     >
       {isPaused && <Chip icon="pause" color="amber" label={t('session.paused')} />}
-      {side && !isPaused && (
-        <Chip
-          icon="swap-horizontal"
-          color={isOtherSide ? 'accent' : undefined}
-          label={t(`session.side.${side}`)}
-          testID={`session-side-${side}`}
-        />
-      )}
+      {side && !isPaused && <SideIndicator side={side} />}
     </ExerciseStage>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 130 },
+  banner: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginTop: 'auto',
+    padding: spacing.sm,
+    borderRadius: radii.tile,
+  },
 });

@@ -5,7 +5,6 @@ import { PHASE_HUES } from '../../constants/workoutPalette';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentStep, isRepStepActive } from '../../domain/session/stateMachine';
-import { getExercise } from '../../domain/workouts/exercises';
 import { useSessionState } from '../../hooks/useWorkouts';
 import { isolateLtr } from '../../i18n/bidi';
 import { AppText, Button, Row } from '../common';
@@ -33,16 +32,14 @@ export default function StepReadout({ session, isCompact }) {
   const step = getCurrentStep(session);
   return (
     <Row gap="lg">
-      <Row accessible aria-label={formatStepAmount(step, locale)} isWrapping style={styles.amount}>
-        <AppText variant={variant} testID="session-reps">
-          {isolateLtr(`×${formatNumber(step.amount)}`)}
-        </AppText>
-        {getExercise(step.exerciseKey).isOneSided && (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t('session.perSide')}
-          </AppText>
-        )}
-      </Row>
+      <AppText
+        variant={variant}
+        align="center"
+        aria-label={formatStepAmount(step, locale)}
+        style={styles.amount}
+      >
+        {isolateLtr(`×${formatNumber(step.amount)}`)}
+      </AppText>
       <Button
         icon="checkmark"
         label={t('common.done')}
@@ -55,7 +52,7 @@ export default function StepReadout({ session, isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  amount: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', rowGap: 0 },
-  done: { width: '45%' },
+  amount: { flex: 1 },
+  done: { width: '42%' },
   tall: { minHeight: sizes.button + spacing.md },
 });

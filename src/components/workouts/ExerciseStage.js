@@ -1,8 +1,8 @@
-// The animation of an exercise on a lit card. `children` are chips over its top corner, and the
+// The animation of an exercise on a lit card. `children` are drawn over it, and the
 // remaining props are those of ExerciseAnimation.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { Card, Row } from '../common';
+import { Card } from '../common';
 import ExerciseAnimation from '../exercises/ExerciseAnimation';
 import RadialTint from './RadialTint';
 
@@ -11,19 +11,11 @@ export default function ExerciseStage({ color = 'accent', style, children, ...an
     <Card latticeColor={color} style={style}>
       <RadialTint color={color} />
       <ExerciseAnimation {...animationProps} />
-      <Row isWrapping style={styles.chips}>
-        {children}
-      </Row>
+      <View style={styles.overlay}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    position: 'absolute',
-    top: spacing.md,
-    start: spacing.md,
-    end: spacing.md,
-    justifyContent: 'space-between',
-  },
+  overlay: { position: 'absolute', inset: spacing.md, alignItems: 'flex-start' },
 });

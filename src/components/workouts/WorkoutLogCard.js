@@ -2,17 +2,28 @@
 import { memo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday } from '../../domain/dates';
-import { Card, Chip, ListRow, Row } from '../common';
+import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
+import { Card, Chip, IconTile, ListRow, Row } from '../common';
+import ExerciseThumbnail from './ExerciseThumbnail';
 import { formatWorkoutName } from './workoutText';
+
+const TILE_SIZE = 48;
 
 export default memo(function WorkoutLogCard({ log }) {
   const locale = useLocale();
   const { t, formatDayMonth, formatDuration, formatTimeOfDay, formatWeekday } = locale;
+  const coverKey = findBundledWorkout(log.workoutId, locale.language)?.coverExerciseKey;
 
   return (
     <Card accessible testID="workout-log-row">
       <ListRow
-        icon="barbell"
+        leading={
+          coverKey ? (
+            <ExerciseThumbnail exerciseKey={coverKey} size={TILE_SIZE} />
+          ) : (
+            <IconTile icon="barbell" size={TILE_SIZE} />
+          )
+        }
         title={formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale)}
         subtitle={t('common.joined', {
           first: `${formatWeekday(getWeekday(log.date))} ${formatDayMonth(log.date)}`,
@@ -22,7 +33,10 @@ export default memo(function WorkoutLogCard({ log }) {
       <Row isWrapping>
         <Chip icon="time-outline" label={formatDuration(log.activeSec)} />
         <Chip icon="checkmark" label={t('workouts.exerciseCount', { count: log.completedSteps })} />
-        <Chip icon="flame-outline" label={t('workouts.log.kcal', { kcal: log.kcal })} />
+        <Chip
+          icon="flame-outline"
+          label={t('workouts.log.kcal', { count: Math.round(log.kcal) })}
+        />
       </Row>
     </Card>
   );

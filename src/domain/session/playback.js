@@ -3,10 +3,16 @@ import { getExercise } from '../workouts/exercises';
 import { getCurrentStep, getPhaseElapsedMs } from './stateMachine';
 
 const COUNTDOWN_CUE_SEC = 3;
+const SIDE_CHANGE_MS = 3000;
+
+function getSide(elapsedMs, durationMs) {
+  if (elapsedMs < durationMs / 2) return 'first';
+  return elapsedMs < durationMs / 2 + SIDE_CHANGE_MS ? 'change' : 'second';
+}
 
 /**
  * Returns { phase, stepIndex, remainingSec, phaseProgress, side }. remainingSec is null without a
- * deadline. `side` is 'first' or 'second' during a timed one-sided exercise, and otherwise null.
+ * deadline. `side` is 'first', 'change' or 'second' in a timed one-sided exercise, else null.
  */
 export function getPlayback(session, nowMs) {
   const { phase, stepIndex, phaseStartMs, deadlineMs } = session;
@@ -16,16 +22,14 @@ export function getPlayback(session, nowMs) {
 
   const durationMs = deadlineMs - phaseStartMs;
   const elapsedMs = getPhaseElapsedMs(session, nowMs);
-  const phaseProgress = elapsedMs / durationMs;
   const hasSides =
     phase === 'exercise' && getExercise(getCurrentStep(session).exerciseKey).isOneSided;
-  const side = phaseProgress < 0.5 ? 'first' : 'second';
   return {
     phase,
     stepIndex,
     remainingSec: Math.ceil((durationMs - elapsedMs) / 1000),
-    phaseProgress,
-    side: hasSides ? side : null,
+    phaseProgress: elapsedMs / durationMs,
+    side: hasSides ? getSide(elapsedMs, durationMs) : null,
   };
 }
 
@@ -34,7 +38,7 @@ export function detectPlaybackEvent(previous, current) {
   if (previous?.phase !== current.phase || previous.stepIndex !== current.stepIndex) {
     return current.phase;
   }
-  if (previous.side === 'first' && current.side === 'second') return 'sideChange';
+  if (previous.side === 'first' && current.side !== 'first') return 'sideChange';
   const hasSecondElapsed = current.remainingSec < previous.remainingSec;
   return hasSecondElapsed && current.remainingSec <= COUNTDOWN_CUE_SEC ? 'countdown' : null;
 }

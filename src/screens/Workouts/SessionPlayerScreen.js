@@ -13,6 +13,7 @@ import SessionPlayer from '../../components/session/SessionPlayer';
 import SessionSummary from '../../components/session/SessionSummary';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useCelebrationSuspension } from '../../hooks/useCelebrations';
 import { useSessionState } from '../../hooks/useWorkouts';
 
 function SessionResult({ summary }) {
@@ -56,6 +57,8 @@ export default function SessionPlayerScreen({ navigation }) {
   const summary = useSessionState((state) => state.summary);
   const isDiscarded = !session && !summary;
 
+  // A badge that this session earns follows the summary instead of covering it.
+  useCelebrationSuspension();
   useEffect(() => {
     if (isDiscarded) navigation.goBack();
   }, [isDiscarded, navigation]);

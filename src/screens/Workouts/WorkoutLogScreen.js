@@ -46,7 +46,7 @@ function LogTotals({ logs }) {
 
   return (
     <>
-      <Card latticeColor="accent">
+      <Card>
         <StatRow stats={stats} />
       </Card>
       <HealthWriteNotice />

@@ -93,8 +93,9 @@ test('ending a paused session counts the time up to the pause', () => {
 
 test.each([
   [19999, 'first'],
-  [20000, 'second'],
-])('a one-sided step of 40 s at %i ms is on the %s side', (nowMs, expectedSide) => {
+  [20000, 'change'],
+  [23000, 'second'],
+])('a one-sided step of 40 s at %i ms has side %s', (nowMs, expectedSide) => {
   const session = createRunningSession([createTimedStep('side-plank', 40)]);
   expect(getPlaybackAt(session, nowMs).side).toBe(expectedSide);
 });
