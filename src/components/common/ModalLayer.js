@@ -2,11 +2,14 @@
 // from a sheet is rendered inside that sheet.
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useStyles } from '../../context/ThemeContext';
+import { useCelebrationSuspension } from '../../hooks/useCelebrations';
 import DirectionRoot from './DirectionRoot';
 import ToastView from './ToastView';
 
 export default function ModalLayer({ label, onClose, style, children }) {
   const styles = useStyles(createStyles);
+  // A celebration would be drawn under the modal.
+  useCelebrationSuspension();
 
   return (
     <Modal
