@@ -79,3 +79,8 @@ captureStory('story-locked', {
 
 captureCardImages('year', (page) => openHistory(page, ...LAST_YEAR_TEST_IDS));
 captureCardImages('week', (page) => openHistory(page, ...LAST_WEEK_TEST_IDS));
+captureCardImages('badge', async (page) => {
+  for (const testID of ['tab-badges', 'earned-badge-streak-7', 'badge-share']) {
+    await page.getByTestId(testID).click();
+  }
+});

@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useClock';
 import { useRamadan } from '../../hooks/useRamadan';
 import { AppText, Button, Card, Divider, Row } from '../common';
 import RingCalendar from '../history/RingCalendar';
+import RamadanBanner from './RamadanBanner';
 import RamadanHeading from './RamadanHeading';
 import RamadanPlanRow from './RamadanPlanRow';
 
@@ -17,13 +18,12 @@ function RamadanOffer({ ramadan, onAccept }) {
   const dismissal = useAction(useServices().ramadan.dismissOffer);
 
   return (
-    <Card latticeColor="amber" testID="ramadan-offer">
+    <RamadanBanner>
       <RamadanHeading ramadan={ramadan} />
       <AppText>{t('ramadan.offer.message')}</AppText>
       <Row isWrapping>
         <Button
           isCompact
-          variant="secondary"
           label={t('ramadan.offer.accept')}
           onPress={onAccept}
           style={styles.action}
@@ -37,7 +37,7 @@ function RamadanOffer({ ramadan, onAccept }) {
           style={styles.action}
         />
       </Row>
-    </Card>
+    </RamadanBanner>
   );
 }
 

@@ -11,7 +11,7 @@ import StoryFrame from './StoryFrame';
 import StoryImage from './StoryImage';
 import StoryStage from './StoryStage';
 
-export default function StoryPager({ cards, ...frameProps }) {
+export default function StoryPager({ cards, notice, ...frameProps }) {
   const { title, periodName } = frameProps;
   const { t } = useLocale();
   const { cues } = useServices();
@@ -67,6 +67,7 @@ export default function StoryPager({ cards, ...frameProps }) {
       <StoryFrame theme={theme} progress={progress} {...frameProps}>
         <StoryStage card={card} cardIndex={cardIndex} onMove={handleMove} onShare={handleShare} />
         <View style={styles.footer}>
+          {notice}
           {hasFailed && (
             <Notice
               icon="alert-circle"

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useActivityState } from '../../hooks/useActivity';
 import ActivityGate from '../activity/ActivityGate';
+import SyncNotice from '../activity/SyncNotice';
 import { QueryContent, SkeletonBlock } from '../common';
 import StoryFrame from './StoryFrame';
 import StoryPager from './StoryPager';
@@ -22,7 +23,7 @@ export default function StoryViewer({ query, needsSteps = false, emptyState, ...
   const isBlocked = useActivityState() !== 'ready' && needsSteps;
 
   if (!isBlocked && query.data?.length > 0) {
-    return <StoryPager cards={query.data} {...frameProps} />;
+    return <StoryPager cards={query.data} notice={needsSteps && <SyncNotice />} {...frameProps} />;
   }
   return (
     <StoryFrame {...frameProps}>

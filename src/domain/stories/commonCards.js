@@ -1,10 +1,13 @@
 // Cards that both stories use. A builder returns { type, ...figures }, or null without data. Its
 // `sources` are { report, days, settings, today, workoutLogs, walkLogs, awards, challenges }, where
 // `days` is the whole history through today.
-import { sum } from 'd3-array';
+import { sort, sum } from 'd3-array';
+import { getBadge } from '../badges/definitions';
 import { isDateInRange } from '../dates';
 import { calculateProgress } from '../progress';
 import { findComparisonRoute } from './routeComparison';
+
+const TIER_ORDER = ['diamond', 'platinum', 'gold', 'silver', 'bronze'];
 
 function selectRowsInRange(rows, range) {
   return rows.filter(({ date }) => isDateInRange(date, range));
@@ -48,7 +51,9 @@ export function buildWorkoutsCard({ report, workoutLogs, walkLogs }) {
 }
 
 export function buildBadgesCard({ report, awards }) {
-  const periodAwards = selectRowsInRange(awards, report.range);
+  const periodAwards = sort(selectRowsInRange(awards, report.range), ({ badgeKey }) =>
+    TIER_ORDER.indexOf(getBadge(badgeKey).tier),
+  );
   if (periodAwards.length === 0) return null;
   return periodAwards.length === 1
     ? { type: 'badge', award: periodAwards[0] }

@@ -10,13 +10,14 @@ import {
   calculateClosingProgress,
 } from './commonCards';
 
-function buildTotalCard({ report, days }) {
+function buildTotalCard({ report, days, today }) {
   const previousWeek = summarizeRange(days, getPreviousPeriodRange('week', report.range));
   return {
     type: 'weekTotal',
     totalSteps: report.statistics.totalSteps,
     previousSteps: previousWeek.statistics.totalSteps,
     change: report.change,
+    isInProgress: report.range.endDate >= today,
   };
 }
 
@@ -42,9 +43,9 @@ function buildStreakCard(sources) {
   if (!row) return streak > 0 ? { type: 'weekStreak', streak, challenge: null } : null;
 
   // The stored progressSteps covers completed days only.
-  const todaySteps = row.endDate >= today ? days.at(-1).steps : 0;
-  const challenge = { targetSteps: row.targetSteps, progressSteps: row.progressSteps + todaySteps };
-  return { type: 'weekStreak', streak, challenge };
+  const progressSteps =
+    row.endDate < today ? row.progressSteps : summarizeRange(days, row).statistics.totalSteps;
+  return { type: 'weekStreak', streak, challenge: { targetSteps: row.targetSteps, progressSteps } };
 }
 
 export function buildWeekCards(sources) {

@@ -66,7 +66,8 @@ function buildStreakCard({ report, yearDays, settings }) {
   const streak = findLongestStreak(yearDays.filter(({ date }) => isCountedDate(settings, date)));
   if (streak.dayCount === 0) return null;
   const goalDates = yearDays.filter((day) => day.goalMet).map((day) => day.date);
-  return { type: 'yearStreak', streak, goalDates, range: report.range };
+  const countStartDate = isCountedDate(settings, goalDates[0]) ? null : settings.installDate;
+  return { type: 'yearStreak', streak, goalDates, countStartDate, range: report.range };
 }
 
 function buildRamadanCard({ days, ramadans, today }) {

@@ -13,6 +13,7 @@ import {
   ToggleRow,
 } from '../../components/common';
 import StepGoalPicker from '../../components/goals/StepGoalPicker';
+import RamadanBanner from '../../components/ramadan/RamadanBanner';
 import RamadanHeading from '../../components/ramadan/RamadanHeading';
 import RamadanPlanRow from '../../components/ramadan/RamadanPlanRow';
 import RamadanRemindersCard from '../../components/ramadan/RamadanRemindersCard';
@@ -55,7 +56,7 @@ export default function RamadanModeScreen() {
 
   return (
     <Screen header={<StackHeader title={t('ramadan.title')} />} footer={footer}>
-      <Card latticeColor="amber">
+      <RamadanBanner>
         <RamadanHeading ramadan={ramadan} />
         <Row isWrapping>
           <Chip icon="calendar-outline" label={formatDateRange(locale, ramadan)} />
@@ -64,7 +65,7 @@ export default function RamadanModeScreen() {
         <AppText variant="caption" color="onSurfaceVariant">
           {t('ramadan.explanation')}
         </AppText>
-      </Card>
+      </RamadanBanner>
       <Card>
         <ToggleRow
           icon="footsteps"

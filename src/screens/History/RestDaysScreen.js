@@ -13,37 +13,21 @@ import {
 } from '../../components/common';
 import RestDayCalendar from '../../components/history/RestDayCalendar';
 import { useLocale } from '../../context/LocaleContext';
-import { useToast } from '../../context/ToastContext';
 import { addDaysToDate, listDates } from '../../domain/dates';
-import {
-  addRestDates,
-  listEditableRestDates,
-  MAX_REST_DAY_COUNT,
-  removeRestDates,
-} from '../../domain/history/restDays';
+import { listEditableRestDates, MAX_REST_DAY_COUNT } from '../../domain/history/restDays';
 import { useToday } from '../../hooks/useClock';
-import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
+import { useRestDays } from '../../hooks/useRestDays';
+import { useSettings } from '../../hooks/useSettings';
 
 const PRESET_DAY_COUNTS = [3, 7, 14];
 
 export default function RestDaysScreen() {
   const { t } = useLocale();
-  const showToast = useToast();
   const today = useToday();
   const { restDates } = useSettings();
-  const update = useSettingsUpdate();
+  const { addDates, removeDates } = useRestDays();
   const markedCount = listEditableRestDates(restDates, today).length;
   const futureDates = restDates.filter((date) => date > today);
-
-  function addDates(dates) {
-    const nextDates = addRestDates(restDates, dates, today);
-    if (nextDates) update.run({ restDates: nextDates });
-    else showToast(t('history.restDays.limit', { max: MAX_REST_DAY_COUNT }), { isError: true });
-  }
-
-  function removeDates(dates) {
-    update.run({ restDates: removeRestDates(restDates, dates, today) });
-  }
 
   return (
     <Screen header={<StackHeader title={t('history.restDays.title')} />}>

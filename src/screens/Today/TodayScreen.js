@@ -6,6 +6,7 @@ import RingsSkeleton from '../../components/activity/RingsSkeleton';
 import LevelButton from '../../components/badges/LevelButton';
 import TodayChallengeCard from '../../components/challenges/TodayChallengeCard';
 import { Card, Divider, IconButton, Screen } from '../../components/common';
+import HistoryEntry from '../../components/history/HistoryEntry';
 import TodayRamadanCard from '../../components/ramadan/TodayRamadanCard';
 import WeekReviewOffer from '../../components/stories/WeekReviewOffer';
 import SourceNotices from '../../components/today/SourceNotices';
@@ -59,6 +60,7 @@ export default function TodayScreen({ navigation }) {
       </ActivityGate>
       <TodayWorkoutCard />
       {!hasSteps && <TodayWalkEntry variant="secondary" />}
+      {!hasSteps && <HistoryEntry />}
     </Screen>
   );
 }

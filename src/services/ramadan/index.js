@@ -1,29 +1,24 @@
 // Ramadan mode: its periods in the settings, and whether this year's offer was dismissed.
 import { createStore } from 'zustand/vanilla';
-import { getUpcomingRamadan } from '../../domain/ramadan/ramadanCalendar';
+import { getUpcomingRamadan, isRamadanSeason } from '../../domain/ramadan/ramadanCalendar';
 import {
   alignOpenPeriod,
   closeOpenPeriod,
   setOpenPeriod,
 } from '../../domain/ramadan/ramadanPeriods';
-import { applySettingsChanges } from '../../domain/settings';
 import { readDocument, writeDocument } from '../../storage/documentRepository';
 
 const DISMISSED_YEAR_DOCUMENT = 'dismissedRamadanYear';
 
-export function createRamadanService({ adapters, database, lifecycle, runLogged, settings }) {
+export function createRamadanService({ database, lifecycle, runLogged, settings }) {
   const store = createStore(() => ({ dismissedHijriYear: null }));
 
   // getNextPeriods runs inside the settings write queue, so it receives the latest settings.
   function updatePeriods(getNextPeriods) {
     const today = lifecycle.getToday();
-    return settings.replaceSettings((currentSettings) =>
-      applySettingsChanges(
-        currentSettings,
-        { ramadanPeriods: getNextPeriods(currentSettings, today) },
-        adapters.clock.getTime(),
-      ),
-    );
+    return settings.updateSettings((currentSettings) => ({
+      ramadanPeriods: getNextPeriods(currentSettings, today),
+    }));
   }
 
   function alignPeriods() {
@@ -33,11 +28,13 @@ export function createRamadanService({ adapters, database, lifecycle, runLogged,
     runLogged('Aligning ramadanPeriods', () => updatePeriods(alignOpenPeriod));
   }
 
+  /** Does nothing outside the season, so that the next offer still appears. */
   async function dismissOffer() {
-    const { hijriOffsetDays } = settings.getSettings();
-    const { hijriYear } = getUpcomingRamadan(lifecycle.getToday(), hijriOffsetDays);
-    await writeDocument(database, DISMISSED_YEAR_DOCUMENT, hijriYear);
-    store.setState({ dismissedHijriYear: hijriYear });
+    const today = lifecycle.getToday();
+    const ramadan = getUpcomingRamadan(today, settings.getSettings().hijriOffsetDays);
+    if (!isRamadanSeason(ramadan, today)) return;
+    await writeDocument(database, DISMISSED_YEAR_DOCUMENT, ramadan.hijriYear);
+    store.setState({ dismissedHijriYear: ramadan.hijriYear });
   }
 
   return {
@@ -51,7 +48,7 @@ export function createRamadanService({ adapters, database, lifecycle, runLogged,
         return setOpenPeriod(ramadanPeriods, { ramadan, options, today });
       }),
 
-    /** Turns the mode off from today. It is not offered again for this Ramadan. */
+    /** Turns the mode off from today and dismisses the offer. */
     async disableMode() {
       await dismissOffer();
       await updatePeriods(({ ramadanPeriods }, today) => closeOpenPeriod(ramadanPeriods, today));

@@ -1,4 +1,4 @@
-// The medals of a period, newest first.
+// The medals of a period, highest tier first.
 import { useLocale } from '../../../context/LocaleContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { getBadgeTitle } from '../../../domain/badges/definitions';
@@ -29,13 +29,7 @@ export default function BadgesCard({ awards }) {
       <CanvasView style={styles.medals}>
         <CanvasOverlay>
           <CanvasDrawing width={340} height={340}>
-            <RadialLight
-              hasBeams
-              center={[170, 170]}
-              radius={170}
-              color={colors.gold}
-              opacity={0.2}
-            />
+            <RadialLight center={[170, 170]} radius={170} color={colors.gold} opacity={0.3} />
           </CanvasDrawing>
         </CanvasOverlay>
         {awards.slice(0, MAX_MEDAL_COUNT).map(({ id, badgeKey, hijriYear }) => (

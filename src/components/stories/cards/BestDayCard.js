@@ -71,8 +71,8 @@ export default function BestDayCard({ date, steps, goalPercent }) {
         value={locale.formatNumber(steps)}
         unit={t('stories.units.steps', { count: steps })}
       />
-      <CanvasView>
-        <CanvasText size={18} weight="bold" align="center">
+      <CanvasView style={styles.facts}>
+        <CanvasText size={16} weight="bold" align="center">
           {formatWeekdayDate(locale, date)}
         </CanvasText>
         <CanvasText size={14} align="center" color="onSurfaceVariant">
@@ -84,5 +84,6 @@ export default function BestDayCard({ date, steps, goalPercent }) {
 }
 
 const styles = {
-  arch: { alignSelf: 'center' },
+  arch: { alignSelf: 'center', marginTop: -8 },
+  facts: { marginVertical: -6 },
 };

@@ -16,7 +16,7 @@ const LOWER_PATH = `M12 ${FOLD_Y}H300a12 12 0 0 0 12 12V${TICKET_HEIGHT - 24}a24
 function TicketFigure({ label, value, size = 26, style }) {
   return (
     <CanvasView style={style}>
-      <CanvasText size={14} color="onAccent">
+      <CanvasText size={13} color="onAccent">
         {label}
       </CanvasText>
       <CanvasText size={size} weight="extraBold" color="background">
@@ -36,7 +36,7 @@ export default function ClosingCard({ statistics, bucketSteps }) {
     { label: t('history.dailyAverage'), value: formatNumber(statistics.averageSteps) },
     { label: t('history.bestDay'), value: formatNumber(statistics.bestDay.steps) },
     { label: t('history.goalDays'), value: formatNumber(statistics.goalDayCount) },
-    { label: distance.unit, value: distance.value },
+    { label: t('stories.summary.distance', { unit: distance.unit }), value: distance.value },
   ];
 
   return (

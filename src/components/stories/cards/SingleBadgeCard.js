@@ -1,8 +1,9 @@
 // One award: its medal in a burst of light, its criteria and its date.
 import { useLocale } from '../../../context/LocaleContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { getBadgeTitle } from '../../../domain/badges/definitions';
+import { getBadge, getBadgeTitle } from '../../../domain/badges/definitions';
 import BadgeMedal from '../../badges/BadgeMedal';
+import { formatBadgeCriteria } from '../../badges/badgeText';
 import { CanvasDrawing, CanvasOverlay, CanvasText, CanvasView, useCanvasScale } from '../canvas';
 import { getPolarPoint, RadialLight, StarShape } from '../shapes';
 
@@ -41,6 +42,9 @@ export default function SingleBadgeCard({ award: { badgeKey, hijriYear, date } }
       <CanvasView>
         <CanvasText size={30} weight="extraBold" align="center">
           {getBadgeTitle(badgeKey, locale.language)}
+        </CanvasText>
+        <CanvasText size={15} align="center" color="onSurfaceVariant">
+          {formatBadgeCriteria(getBadge(badgeKey), locale)}
         </CanvasText>
       </CanvasView>
       <CanvasText weight="bold" align="center" color="accent">

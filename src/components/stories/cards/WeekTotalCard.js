@@ -39,12 +39,16 @@ function TrackLane({ laneIndex, ratio, color }) {
   );
 }
 
-export default function WeekTotalCard({ totalSteps, previousSteps, change }) {
+export default function WeekTotalCard({ totalSteps, previousSteps, change, isInProgress }) {
   const { colors } = useTheme();
   const locale = useLocale();
   const { t, formatNumber } = locale;
   const lanes = [
-    { label: t('history.week.current'), steps: totalSteps, color: colors.accent },
+    {
+      label: t(isInProgress ? 'stories.weekTotal.soFar' : 'history.week.current'),
+      steps: totalSteps,
+      color: colors.accent,
+    },
     { label: t('history.week.previous'), steps: previousSteps, color: colors.blue },
   ];
 

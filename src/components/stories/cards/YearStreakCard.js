@@ -31,7 +31,8 @@ function buildStreakPath(streak) {
     .join('');
 }
 
-export default function YearStreakCard({ streak, goalDates, range }) {
+/** countStartDate is set when some of goalDates precede the date from which streaks count. */
+export default function YearStreakCard({ streak, goalDates, countStartDate, range }) {
   const { colors } = useTheme();
   const locale = useLocale();
   const { t } = locale;
@@ -71,6 +72,11 @@ export default function YearStreakCard({ streak, goalDates, range }) {
         <CanvasText size={13} color="onSurfaceVariant">
           {t('stories.goalDays', { count: goalDates.length })}
         </CanvasText>
+        {countStartDate && (
+          <CanvasText size={11} color="onSurfaceVariant">
+            {t('stories.yearStreak.countStart', { date: locale.formatDayMonth(countStartDate) })}
+          </CanvasText>
+        )}
       </CanvasView>
     </>
   );

@@ -1,5 +1,5 @@
 // The year's total, with each day as a ray whose length is its steps.
-import { groups, max } from 'd3-array';
+import { groups, quantile } from 'd3-array';
 import { Circle, Path } from 'react-native-svg';
 import { useLocale } from '../../../context/LocaleContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -11,6 +11,8 @@ const SIZE = 330;
 const CENTER = [SIZE / 2, SIZE / 2];
 const INNER_RADIUS = 68;
 const MAX_RAY_LENGTH = 88;
+// Rays are capped here, so that one exceptional day does not shorten all the others.
+const FULL_LENGTH_QUANTILE = 0.98;
 const MAX_RAY_WIDTH = 12;
 // A year that has just started is padded with empty rays, so that it still forms a circle.
 const MIN_RAY_COUNT = 12;
@@ -23,11 +25,15 @@ function getRayKind({ goalMet, isRamadan }) {
 function DayRays({ days }) {
   const { colors } = useTheme();
   const rayCount = Math.max(MIN_RAY_COUNT, days.length);
-  const rayWidth = Math.min(MAX_RAY_WIDTH, 0.6 + (Math.PI * INNER_RADIUS) / rayCount);
-  const maxSteps = max(days, (day) => day.steps);
+  const rayWidth = Math.min(MAX_RAY_WIDTH, 0.5 + (Math.PI * INNER_RADIUS) / rayCount);
+  const fullLengthSteps = quantile(
+    days.filter((day) => day.steps > 0),
+    FULL_LENGTH_QUANTILE,
+    (day) => day.steps,
+  );
   const rays = Array.from({ length: rayCount }, (_, index) => {
     const day = days[index] ?? { steps: 0 };
-    const ends = [0, 1 + (MAX_RAY_LENGTH * day.steps) / maxSteps].map((length) =>
+    const ends = [0, 1 + MAX_RAY_LENGTH * Math.min(1, day.steps / fullLengthSteps)].map((length) =>
       getPolarPoint(CENTER, INNER_RADIUS + length, index / rayCount),
     );
     return { kind: getRayKind(day), path: `M${ends.join('L')}` };

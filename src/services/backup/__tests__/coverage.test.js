@@ -17,6 +17,7 @@ const EXCLUDED_TABLES = {
 const EXCLUDED_DOCUMENTS = {
   activeSession: 'Transient',
   dismissedRamadanYear: 'Prompt state',
+  dismissedReviewStartDate: 'Prompt state',
   goalCelebrationDate: 'Prompt state',
   isCloudClearPending: 'Transient',
   isOnboardingComplete: 'Each phone asks for its own permissions',
