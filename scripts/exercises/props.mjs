@@ -65,9 +65,9 @@ export function createChairShapes(frontX, extentSign) {
 
 /** A motion arrow along `pathData` that ends at `tip` and points in `direction`. */
 export function createArrowShapes(pathData, tip, direction) {
-  const [first, second] = [-145, 145].map((angle) => movePoint(tip, direction + angle, 10));
+  const [first, second] = [-145, 145].map((angle) => movePoint(tip, direction + angle, 13));
   return [
-    strokePath(COLORS.neutral, 2.6, `${pathData} ${tip.join(' ')}`),
-    strokePath(COLORS.neutral, 2.6, `M${first.join(' ')} L${tip.join(' ')} L${second.join(' ')}`),
+    strokePath(COLORS.neutral, 4, `${pathData} ${tip.join(' ')}`),
+    strokePath(COLORS.neutral, 4, `M${first.join(' ')} L${tip.join(' ')} L${second.join(' ')}`),
   ];
 }

@@ -99,7 +99,7 @@ export function createPike(foot, shoulder, legReach = LEG_REACH) {
   return { pivot, hip, lean: 180 - getDirection(hip, shoulder), legs: pairLimbs(foot) };
 }
 
-export const PLANK_FOOT = plantFoot(0, 70);
+const PLANK_FOOT = plantFoot(0, 70);
 
 export function createPlank(shoulderHeight) {
   return {
