@@ -19,7 +19,6 @@ export default function PlanNotices({ projection }) {
             pace: `${formatPaceValue(weeklyKg)} ${weightUnit}`,
             percent: formatPercent(MAX_WEEKLY_LOSS_PERCENT),
           })}
-          testID="plan-pace-notice"
         />
       )}
       {isFloorApplied && (
@@ -31,7 +30,6 @@ export default function PlanNotices({ projection }) {
               ? t('weight.plan.floorApplied', { dailyKcal, date: formatFullDate(floorDate) })
               : t('weight.plan.noDeficit', { dailyKcal })
           }
-          testID="plan-floor-notice"
         />
       )}
       <AppText variant="caption" color="onSurfaceVariant" align="center" testID="plan-disclaimer">

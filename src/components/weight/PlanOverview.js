@@ -79,7 +79,7 @@ function ReachedPlan({ plan, days }) {
 
   return (
     <>
-      <Card latticeColor="amber" testID="plan-reached" style={styles.reachedCard}>
+      <Card latticeColor="amber" style={styles.reachedCard}>
         <IconTile icon="trophy" color="amber" size={72} />
         <AppText variant="title" role="heading" align="center">
           {t('weight.plan.reachedTitle')}
@@ -110,9 +110,7 @@ export default function PlanOverview({ header, plan, days, onAddWeight, onEdit }
   return (
     <Screen
       header={header}
-      footer={
-        <Button icon="add" label={t('weight.add')} onPress={onAddWeight} testID="plan-add-weight" />
-      }
+      footer={<Button icon="add" label={t('weight.add')} onPress={onAddWeight} />}
     >
       <ActivePlan plan={plan} days={days} onEdit={onEdit} />
     </Screen>

@@ -1,11 +1,12 @@
 // The list of weight entries, the daily series with its smoothed trend, and the chart periods.
 import { sort } from 'd3-array';
-import { getEarlierDate, isDateInRange, toLocalDate } from '../dates';
+import { getEarlierDate, getLaterDate, isDateInRange, toLocalDate } from '../dates';
 import { getRecentRange } from '../health/recentRange';
 import { isWeightInRange } from './weightLimits';
 
 const TREND_TIME_CONSTANT_MS = 5 * 24 * 3600000;
 const MAX_CHART_DAY_COUNT = 200;
+const MIN_RANGE_DAY_COUNT = 7;
 const PERIOD_DAY_COUNTS = { month: 30, quarter: 90, year: 365 };
 
 export const WEIGHT_PERIODS = ['month', 'quarter', 'year', 'all'];
@@ -48,14 +49,21 @@ export function downsampleDays(days) {
   );
 }
 
-/** `period` is one of WEIGHT_PERIODS. 'all' spans at least a month. `days` is not empty. */
+/**
+ * `period` is one of WEIGHT_PERIODS and `days` is not empty. The range leaves out the dates before
+ * the first entry, down to MIN_RANGE_DAY_COUNT dates.
+ */
 export function getWeightPeriodRange(period, days, today) {
-  if (period !== 'all') return getRecentRange(today, PERIOD_DAY_COUNTS[period]);
-  const monthRange = getRecentRange(today, PERIOD_DAY_COUNTS.month);
-  return { startDate: getEarlierDate(days[0].date, monthRange.startDate), endDate: today };
+  const firstDate = getEarlierDate(
+    days[0].date,
+    getRecentRange(today, MIN_RANGE_DAY_COUNT).startDate,
+  );
+  if (period === 'all') return { startDate: firstDate, endDate: today };
+  const { startDate } = getRecentRange(today, PERIOD_DAY_COUNTS[period]);
+  return { startDate: getLaterDate(startDate, firstDate), endDate: today };
 }
 
-/** Returns 'month' for a history that fits in one, else the shortest period with its last two days. */
+/** Returns 'month' if all `days` fit in it, else the first longer period that has the last two. */
 export function chooseWeightPeriod(days, today) {
   const isInPeriod = (period, { date }) =>
     isDateInRange(date, getWeightPeriodRange(period, days, today));

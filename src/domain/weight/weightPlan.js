@@ -100,7 +100,7 @@ export function compareWithPlan(plan, { date, kg }) {
   return differenceKg < 0 ? 'ahead' : 'behind';
 }
 
-/** Returns the { date, kg } of the days within the plan. startKg stands in for a missing first day. */
+/** Returns the { date, kg } of the days within the plan. A missing first day defaults to startKg. */
 export function listPlanDays({ startDate, endDate, startKg }, days) {
   const planDays = days.filter(({ date }) => date >= startDate && (!endDate || date <= endDate));
   if (planDays[0]?.date === startDate) return planDays;

@@ -1,5 +1,10 @@
 import { addDaysToDate } from '../../dates';
-import { buildWeightHistory, chooseWeightPeriod, downsampleDays } from '../weightHistory';
+import {
+  buildWeightHistory,
+  chooseWeightPeriod,
+  downsampleDays,
+  getWeightPeriodRange,
+} from '../weightHistory';
 
 function createSample(time, kg) {
   return { time: new Date(time), kg };
@@ -67,4 +72,13 @@ test.each([
   const days = dates.map((date) => ({ date }));
 
   expect(chooseWeightPeriod(days, '2027-01-13')).toBe(expectedPeriod);
+});
+
+test.each([
+  ['quarter', '2020-06-01', '2026-10-16'],
+  ['quarter', '2026-12-01', '2026-12-01'],
+  ['all', '2020-06-01', '2020-06-01'],
+  ['all', '2027-01-13', '2027-01-07'],
+])('the period %p of a history from %s starts on %s', (period, date, expectedDate) => {
+  expect(getWeightPeriodRange(period, [{ date }], '2027-01-13').startDate).toBe(expectedDate);
 });
