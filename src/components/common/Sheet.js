@@ -58,6 +58,8 @@ export default function Sheet({
         <BottomSheet
           accessible={false}
           enablePanDownToClose={!isDirty}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={insets.top + spacing.lg}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
