@@ -1,23 +1,28 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-async function openWidgets({ page }, viewName = 'published') {
+async function openWidgets(page, viewName = 'published') {
   await page.getByRole('button', { name: 'Preview controls' }).click();
   await page.getByRole('button', { name: viewName }).click();
   await page.getByTestId('preview-widgets').evaluate((element) => element.scrollIntoView());
 }
 
-captureScreen('widgets', { navigate: openWidgets });
-captureScreen('widgets-midnight', {
-  navigate: (context) => openWidgets(context, 'after midnight'),
-});
-captureScreen('widgets-outdated', {
-  navigate: (context) => openWidgets(context, 'two days later'),
-});
-captureScreen('widgets-onboarding', { scenario: { name: 'new-user' }, navigate: openWidgets });
-captureScreen('widgets-locked', { scenario: { name: 'health-denied' }, navigate: openWidgets });
+// The panel covers any celebration, so there is none to dismiss.
+function captureWidgets(name, { scenario, viewName } = {}) {
+  captureScreen(name, {
+    scenario,
+    isCelebration: true,
+    navigate: ({ page }) => openWidgets(page, viewName),
+  });
+}
 
-captureScreen('widgets-past-goal', {
+captureWidgets('widgets');
+captureWidgets('widgets-midnight', { viewName: 'after midnight' });
+captureWidgets('widgets-outdated', { viewName: 'two days later' });
+captureWidgets('widgets-onboarding', { scenario: { name: 'new-user' } });
+captureWidgets('widgets-locked', { scenario: { name: 'health-denied' } });
+
+captureWidgets('widgets-past-goal', {
   scenario: {
     installDate: '2027-01-09',
     settings: { stepGoal: 40000, minutesGoal: 120, iconColor: 'orange', restDates: ['2027-01-12'] },
@@ -26,7 +31,6 @@ captureScreen('widgets-past-goal', {
       { startTime: '2027-01-13T06:00:00', endTime: '2027-01-13T13:10:00', count: 48888 },
     ],
   },
-  navigate: openWidgets,
 });
 
 // The images that Android's widget picker shows. assets/widgets/ holds copies of them.
@@ -44,9 +48,8 @@ test.describe('widget picker', () => {
 
   for (const [widgetName, testID] of Object.entries(TEST_IDS)) {
     test(`the ${widgetName} image shows a step count`, async ({ page, preview }) => {
-      await preview.skipCelebrations();
       await preview.openScenario({ name: 'returning-user' });
-      await openWidgets({ page });
+      await openWidgets(page);
 
       await expect(page.getByTestId(testID)).toContainText('4,620');
       await page.screenshot({
