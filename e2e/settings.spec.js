@@ -1,4 +1,8 @@
-import { completeOnboarding, exportAndDeleteData, openImportPreview } from './support/backupSteps';
+import {
+  answerOnboardingSteps,
+  exportAndDeleteData,
+  openImportPreview,
+} from './support/backupSteps';
 import { expect, test } from './support/fixtures';
 
 async function openSettings({ page, preview }) {
@@ -66,7 +70,7 @@ test('export, delete and import restore the streak', async ({ page, preview }) =
   });
 
   await exportAndDeleteData(page);
-  await completeOnboarding(page, 'ar');
+  await answerOnboardingSteps(page, 'ar');
   await openImportPreview(page);
   await page.getByTestId('backup-confirm').click();
   await page.getByText('Backup imported.').first().waitFor();

@@ -1,4 +1,8 @@
-// A user with a 3-day streak and at least one record of each kind that a backup holds.
+// A user with a 3-day streak and at least one record of each kind that a backup holds, and
+// the steps that export and import that data.
+import { readBackupRecords } from '../src/storage/backupRepository';
+import { writeDocument } from '../src/storage/documentRepository';
+import { advanceClock, startServices } from './startServices';
 import { createDailySamples } from './stepSamples';
 
 const LOG_FIELDS = {
@@ -80,3 +84,34 @@ export const BACKUP_SCENARIO = {
     plan_enrollments: [createEnrollmentRow('enrollment-1', ['1-1'])],
   },
 };
+
+export const WEIGHT_PLAN = {
+  startKg: 90,
+  targetKg: 80,
+  weeklyKg: 0.5,
+  startDate: '2027-01-02',
+  state: 'active',
+  endDate: null,
+  birthYear: 1990,
+};
+
+export async function readUserData({ services }) {
+  const { updatedAt, ...settings } = services.settings.getSettings();
+  return { settings, ...(await readBackupRecords(services.database)) };
+}
+
+/** Resolves with the device and the `text` of its backup. */
+export async function exportScenario() {
+  const device = await startServices(BACKUP_SCENARIO);
+  await writeDocument(device.services.database, 'weightPlan', WEIGHT_PLAN);
+  await device.services.backup.exportBackup();
+  const file = await device.adapters.fileSharing.pickTextFile();
+  return { ...device, text: await file.readText() };
+}
+
+export async function importText({ adapters, services }, text) {
+  adapters.fileSharing.setPickedFile({ text });
+  const { backup } = await services.backup.previewImport();
+  await services.backup.importBackup(backup);
+  await advanceClock();
+}

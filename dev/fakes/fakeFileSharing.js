@@ -1,5 +1,6 @@
 // Records shared files. The picker returns the file given to setPickedFile or in
-// scenario.pickedFile, else the text file that was shared last.
+// scenario.pickedFile, else the text file that was shared last. With neither, the interactive
+// preview opens the host's file chooser.
 import { appendRecord } from './fakeState';
 
 const JSON_URI_PREFIX = 'data:application/json;charset=utf-8,';
@@ -18,8 +19,11 @@ export function createFakeFileSharing({ scenario, fakeStore }) {
     writeTextFile: async ({ text }) => JSON_URI_PREFIX + encodeURIComponent(text),
 
     async pickTextFile() {
-      if (!pickedFile) return null;
-      const { text, sizeBytes = new TextEncoder().encode(text).length } = pickedFile;
+      // The logic tests cannot load Expo modules, so pickHostFile is required on use.
+      const file =
+        pickedFile ?? (scenario.isInteractive && (await require('./pickHostFile').pickHostFile()));
+      if (!file) return null;
+      const { text, sizeBytes = new TextEncoder().encode(text).length } = file;
       return { sizeBytes, readText: async () => text };
     },
 

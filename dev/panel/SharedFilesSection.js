@@ -1,9 +1,9 @@
 // Shows the file that the share sheet received last, and selects the document picker's next file.
-import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../src/components/common';
+import { pickHostFile } from '../fakes/pickHostFile';
 import { PanelButton, PanelSection, PanelText } from './PanelParts';
 
 const EXCERPT_LENGTH = 240;
@@ -36,11 +36,10 @@ export default function SharedFilesSection({ preview: { adapters, fakeStore } })
   const [pickedFileName, setPickedFileName] = useState('the last shared backup');
 
   async function selectPickedFile() {
-    const { canceled, assets } = await getDocumentAsync();
-    if (canceled) return;
-    const response = await fetch(assets[0].uri);
-    adapters.fileSharing.setPickedFile({ text: await response.text() });
-    setPickedFileName(assets[0].name);
+    const file = await pickHostFile();
+    if (!file) return;
+    adapters.fileSharing.setPickedFile(file);
+    setPickedFileName(file.name);
   }
 
   return (

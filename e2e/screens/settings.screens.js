@@ -1,4 +1,8 @@
-import { completeOnboarding, exportAndDeleteData, openImportPreview } from '../support/backupSteps';
+import {
+  answerOnboardingSteps,
+  exportAndDeleteData,
+  openImportPreview,
+} from '../support/backupSteps';
 import { captureScreen } from '../support/captureScreen';
 
 const REMINDERS_ON = { reminder: { enabled: true, days: [0, 1, 2, 3, 4] } };
@@ -61,7 +65,7 @@ captureSettings('backup-preview-empty', {
 captureScreen('backup-preview', {
   async navigate({ page, settings }) {
     await exportAndDeleteData(page);
-    await completeOnboarding(page, settings.language);
+    await answerOnboardingSteps(page, settings.language);
     await openImportPreview(page);
   },
 });

@@ -14,7 +14,7 @@ export async function exportAndDeleteData(page) {
   await page.getByRole('alert').waitFor();
 }
 
-export async function completeOnboarding(page, language) {
+export async function answerOnboardingSteps(page, language) {
   await clickTestIds(page, [`language-${language}`, 'onboarding-continue', 'sex-male']);
   for (let stepNumber = 2; stepNumber <= ONBOARDING_STEP_COUNT; stepNumber += 1) {
     await expect(

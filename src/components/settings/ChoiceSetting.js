@@ -5,7 +5,7 @@ import { SETTING_VALUES } from '../../domain/settings';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { AppText, IconTile, Row, SegmentedControl } from '../common';
 
-const SEGMENT_MIN_WIDTH = 88;
+const SEGMENT_MIN_WIDTH = 80;
 const TITLE_MIN_WIDTH = 124;
 
 export default function ChoiceSetting({ name, icon, iconColor }) {
@@ -24,7 +24,7 @@ export default function ChoiceSetting({ name, icon, iconColor }) {
         <IconTile icon={icon} color={iconColor} size={40} />
         <AppText weight="bold">{t(`settings.${name}.title`)}</AppText>
       </Row>
-      <View style={{ flexGrow: 1, flexBasis: options.length * SEGMENT_MIN_WIDTH }}>
+      <View style={[styles.control, { flexBasis: options.length * SEGMENT_MIN_WIDTH }]}>
         <SegmentedControl
           options={options}
           value={settings[name]}
@@ -37,4 +37,5 @@ export default function ChoiceSetting({ name, icon, iconColor }) {
 
 const styles = StyleSheet.create({
   title: { minWidth: TITLE_MIN_WIDTH },
+  control: { flexGrow: 1, flexShrink: 1 },
 });

@@ -38,14 +38,12 @@ export default function PermissionCard({ permission }) {
   const storeName = useHealthStoreName();
   const { name, state } = permission;
   const { chip, labelKey, actionName } = PRESENTATION_BY_STATE[state];
+  const title = t(`settings.permissions.${name}.title`, { storeName });
   const action = useAction(permission[actionName]);
 
   return (
     <Card testID={`permission-${name}`}>
-      <CardHeader
-        {...HEADER_ICONS[name]}
-        title={t(`settings.permissions.${name}.title`, { storeName })}
-      >
+      <CardHeader {...HEADER_ICONS[name]} title={title}>
         <Chip {...chip} label={t(`settings.permissions.states.${state}`)} />
       </CardHeader>
       <AppText variant="caption" color="onSurfaceVariant">
@@ -56,6 +54,7 @@ export default function PermissionCard({ permission }) {
           isCompact
           variant={state === 'notRequested' ? 'primary' : 'secondary'}
           label={t(labelKey)}
+          aria-label={t('common.labelledValue', { label: t(labelKey), value: title })}
           isLoading={action.isPending}
           onPress={action.run}
         />

@@ -54,7 +54,7 @@ export function parseBackup(text) {
   if (content.schemaVersion !== SCHEMA_VERSION) {
     throw new BackupFileError(
       content.schemaVersion > SCHEMA_VERSION ? 'newerVersion' : 'invalid',
-      `schemaVersion must be ${SCHEMA_VERSION}, received ${content.schemaVersion}`,
+      `schemaVersion must be ${SCHEMA_VERSION}, received ${JSON.stringify(content.schemaVersion)}`,
     );
   }
   const { value, error } = BACKUP_SCHEMA.validate(content, VALIDATION_OPTIONS);

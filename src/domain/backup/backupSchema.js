@@ -32,12 +32,12 @@ function checkAward(award) {
 
 function checkEnrollment(enrollment) {
   const { planKey, completedDays, state } = enrollment;
-  const dayKeys = findPlan(planKey)?.days.map((day) => day.dayKey);
-  if (!dayKeys) throw new Error(`planKey ${planKey} is unknown`);
-  if (completedDays.some((dayKey) => !dayKeys.includes(dayKey))) {
+  const planDayKeys = findPlan(planKey)?.days.map((day) => day.dayKey);
+  if (!planDayKeys) throw new Error(`planKey ${planKey} is unknown`);
+  if (completedDays.some((key) => !planDayKeys.includes(key))) {
     throw new Error(`completedDays must be days of ${planKey}, received ${completedDays}`);
   }
-  if (state === 'active' && completedDays.length === dayKeys.length) {
+  if (state === 'active' && completedDays.length === planDayKeys.length) {
     throw new Error('state must not be active when completedDays has every day');
   }
   return enrollment;

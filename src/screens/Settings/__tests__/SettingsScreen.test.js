@@ -130,7 +130,7 @@ describe('Permissions', () => {
   test('shows a permission as allowed after its prompt', async () => {
     await openSettings({ permissions: { location: 'notRequested' } }, 'Permissions');
 
-    await pressControl('Allow');
+    await pressControl('Allow: Location');
 
     expect(within(screen.getByTestId('permission-location')).getByText('Allowed')).toBeVisible();
   });
@@ -138,7 +138,7 @@ describe('Permissions', () => {
   test('opens the health settings for denied health access', async () => {
     const { controls } = await openSettings({ permissions: { health: 'denied' } }, 'Permissions');
 
-    await pressControl('Open settings');
+    await pressControl('Open settings: Apple Health');
 
     expect(controls.getState().openedPages).toEqual(['healthSettings']);
   });

@@ -39,6 +39,17 @@ test('cancels the reminders', async () => {
   expect(device.controls.getState().scheduledReminders).toEqual([]);
 });
 
+test('clears the widget and watch snapshots', async () => {
+  const device = await startServices(BACKUP_SCENARIO);
+  await advanceClock(1000);
+
+  await deleteAllData(device);
+  await advanceClock(1000);
+
+  const { widgetSnapshot, watchSnapshot } = device.controls.getState();
+  expect([widgetSnapshot.days, watchSnapshot.days]).toEqual([[], []]);
+});
+
 test('clears the cloud settings', async () => {
   const device = await startServices();
 
