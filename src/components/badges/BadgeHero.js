@@ -12,7 +12,7 @@ export default function BadgeHero({ badge, award }) {
   const { t, language } = useLocale();
 
   return (
-    <Card latticeColor="onSurfaceVariant" style={styles.card}>
+    <Card latticeColor={award ? undefined : 'onSurfaceVariant'} style={styles.card}>
       <View>
         {award && <RadialGlow color={getMedalColors(badge).enamel[0]} size={400} hasRays />}
         <BadgeMedal

@@ -1,47 +1,44 @@
 // A finished challenge: its dates, steps, target and result.
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import MiniRing from '../charts/MiniRing';
-import { AppText, Card, Icon, ListRow } from '../common';
-
-function formatPeriod({ period, startDate, endDate }, locale) {
-  if (period === 'month') return locale.formatMonthYear(startDate);
-  return locale.t('challenges.dateRange', {
-    startDate: locale.formatDayMonth(startDate, 'abbreviated'),
-    endDate: `${locale.formatDayMonth(endDate, 'abbreviated')} ${locale.formatYear(endDate)}`,
-  });
-}
+import { AppText, Card, Icon, Row } from '../common';
+import { formatChallengeDates } from './challengeText';
+import { PERIOD_STYLES } from './periodStyles';
 
 export default memo(function ChallengeResultRow({ challenge }) {
   const locale = useLocale();
-  const { t, formatPercent } = locale;
-  const { state, progressSteps, targetSteps } = challenge;
-  const isWon = state === 'won';
-
-  const ring = (
-    <MiniRing
-      size={48}
-      progress={progressSteps / targetSteps}
-      color={isWon ? 'green' : 'onSurfaceVariant'}
-    >
-      {isWon ? (
-        <Icon name="trophy" color="green" />
-      ) : (
-        <AppText variant="label" color="onSurfaceVariant" isFixedSize>
-          {formatPercent(Math.floor((progressSteps * 100) / targetSteps))}
-        </AppText>
-      )}
-    </MiniRing>
-  );
+  const { t, formatMonth, formatYear } = locale;
+  const { period, endDate, state, progressSteps, targetSteps } = challenge;
+  const { icon, color } = PERIOD_STYLES[period];
+  const dates = period === 'month' ? formatMonth(endDate) : formatChallengeDates(challenge, locale);
+  const resultColor = state === 'won' ? 'green' : 'onSurfaceVariant';
 
   return (
-    <Card accessible testID="challenge-result">
-      <ListRow
-        leading={ring}
-        title={formatPeriod(challenge, locale)}
-        value={t(`challenges.results.${state}`)}
-        subtitle={t('challenges.results.steps', { steps: progressSteps, target: targetSteps })}
-      />
+    <Card accessible style={styles.card} testID="challenge-result">
+      <MiniRing size={48} progress={progressSteps / targetSteps} color={resultColor}>
+        <Icon name={icon} color={state === 'won' ? color : resultColor} />
+      </MiniRing>
+      <View style={styles.texts}>
+        <Row isWrapping style={styles.titleLine}>
+          <AppText weight="bold" style={styles.title}>{`${dates} ${formatYear(endDate)}`}</AppText>
+          <AppText variant="label" color={resultColor}>
+            {t(`challenges.results.${state}`)}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('challenges.steps', { steps: progressSteps, target: targetSteps })}
+        </AppText>
+      </View>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  texts: { flex: 1 },
+  titleLine: { justifyContent: 'space-between', rowGap: 0 },
+  title: { flexShrink: 1 },
 });
