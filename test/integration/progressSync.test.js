@@ -25,10 +25,11 @@ function addDaySamples({ controls }, dayIndex, steps) {
   controls.addStepSamples(createSamplesByDate({ [addDaysToDate(INSTALL_DATE, dayIndex)]: steps }));
 }
 
-/** Moves the clock to the morning of the day, which starts a sync. */
-async function syncOnDay({ controls }, dayIndex) {
+/** Moves the clock to the morning of the day, which starts a sync, and dismisses its celebrations. */
+async function syncOnDay({ controls, services: { celebrations } }, dayIndex) {
   controls.setTime(`${addDaysToDate(INSTALL_DATE, dayIndex)}T07:00:00`);
   await advanceClock();
+  celebrations.store.getState().queue.forEach(celebrations.dismissCelebration);
 }
 
 async function syncAfterAbsence(dailySteps) {

@@ -58,7 +58,7 @@ export default memo(function BadgeMedal({ badgeKey, size, isLocked = false, hijr
       />
       {inscription && (
         <AppText
-          weight="extraBold"
+          weight="bold"
           align="center"
           isFixedSize
           style={{ color: glyph, fontSize: size * 0.16, lineHeight: size * 0.24 }}

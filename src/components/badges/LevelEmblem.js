@@ -12,7 +12,7 @@ export default memo(function LevelEmblem({ level, size }) {
   return (
     <MedalShape path={brandMark.starPath} size={size} {...LEVEL_EMBLEM_COLORS}>
       <AppText
-        weight="extraBold"
+        weight="bold"
         align="center"
         isFixedSize
         style={{

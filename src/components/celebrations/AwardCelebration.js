@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getBadge } from '../../domain/badges/definitions';
+import { isolateLtr } from '../../i18n/bidi';
 import BadgeMedal, { getMedalColors } from '../badges/BadgeMedal';
 import { formatAwardTitle, formatBadgeCriteria } from '../badges/badgeText';
 import { AppText, Chip } from '../common';
 import CelebrationOverlay from './CelebrationOverlay';
 
-const MAX_SMALL_MEDAL_COUNT = 8;
+const SUMMARY_CELL_COUNT = 8;
+const SUMMARY_CELL_SIZE = 64;
 
 function AwardDetails({ award }) {
   const locale = useLocale();
@@ -25,7 +27,13 @@ function AwardDetails({ award }) {
 
 function AwardSummary({ awards }) {
   const locale = useLocale();
-  const smallAwards = awards.slice(1, 1 + MAX_SMALL_MEDAL_COUNT);
+  // The first award is the emblem. When the others overflow, the last cell counts the omitted ones.
+  const otherAwards = awards.slice(1);
+  const visibleAwards =
+    otherAwards.length > SUMMARY_CELL_COUNT
+      ? otherAwards.slice(0, SUMMARY_CELL_COUNT - 1)
+      : otherAwards;
+  const omittedCount = otherAwards.length - visibleAwards.length;
 
   return (
     <>
@@ -35,9 +43,21 @@ function AwardSummary({ awards }) {
         aria-label={awards.map((award) => formatAwardTitle(award, locale)).join(', ')}
         style={styles.medals}
       >
-        {smallAwards.map(({ id, badgeKey, hijriYear }) => (
-          <BadgeMedal key={id} badgeKey={badgeKey} size={64} hijriYear={hijriYear} />
+        {visibleAwards.map(({ id, badgeKey, hijriYear }) => (
+          <BadgeMedal key={id} badgeKey={badgeKey} size={SUMMARY_CELL_SIZE} hijriYear={hijriYear} />
         ))}
+        {omittedCount > 0 && (
+          <AppText
+            variant="heading"
+            weight="bold"
+            color="onSurfaceVariant"
+            align="center"
+            isFixedSize
+            style={styles.omittedCount}
+          >
+            {isolateLtr(`+${locale.formatNumber(omittedCount)}`)}
+          </AppText>
+        )}
       </View>
       <AppText color="onSurfaceVariant" align="center">
         {locale.t('badges.celebration.summary')}
@@ -72,8 +92,10 @@ const styles = StyleSheet.create({
   medals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    maxWidth: 288,
+    maxWidth: 4 * (SUMMARY_CELL_SIZE + spacing.sm),
   },
+  omittedCount: { width: SUMMARY_CELL_SIZE },
 });

@@ -13,11 +13,10 @@ import { PERIOD_STYLES } from './periodStyles';
 
 function LiveProgress({ challenge, remainingDayCount, isCompact, targetTestID }) {
   const { t, formatNumber, formatPercent } = useLocale();
-  const { period, targetSteps } = challenge;
+  const { targetSteps } = challenge;
   const steps = useChallengeSteps(challenge);
   const dailySteps = calculateRequiredDailySteps(targetSteps - steps, remainingDayCount);
   const isReached = steps >= targetSteps;
-  const color = isReached ? 'green' : PERIOD_STYLES[period].color;
 
   return (
     <View style={styles.progress}>
@@ -31,12 +30,12 @@ function LiveProgress({ challenge, remainingDayCount, isCompact, targetTestID })
         >
           {t('challenges.target', { target: targetSteps })}
         </AppText>
-        <AppText variant="caption" weight="bold" color={color}>
+        <AppText variant="caption" weight="bold" color="accent">
           {formatPercent(Math.floor((steps * 100) / targetSteps))}
         </AppText>
       </Row>
-      <ProgressBar progress={steps / targetSteps} color={color} height={isCompact ? 6 : 10} />
-      <AppText variant="caption" color={isReached ? color : 'onSurfaceVariant'}>
+      <ProgressBar progress={steps / targetSteps} height={isCompact ? 6 : 10} />
+      <AppText variant="caption" color={isReached ? 'accent' : 'onSurfaceVariant'}>
         {isReached
           ? t('challenges.reached')
           : t(remainingDayCount === 1 ? 'challenges.requiredToday' : 'challenges.requiredDaily', {

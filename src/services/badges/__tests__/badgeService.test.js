@@ -145,18 +145,6 @@ describe('awards', () => {
     expect(listAwardIds(await restartServices(device))).toEqual(['day-steps-10000']);
   });
 
-  test('are not repeated when travel moves the date back', async () => {
-    const device = await startServices({
-      startTime: '2027-01-10T00:30:00',
-      installDate: '2027-01-07',
-      stepSamples: createDailySamples('2027-01-07', '2027-01-09', 8000),
-    });
-
-    device.controls.setTime('2027-01-09T20:30:00');
-
-    expect(listAwardIds(await restartServices(device))).toEqual(['streak-3', 'challenges-1']);
-  });
-
   test('are written a minute after a failed write', async () => {
     const device = await startServices(SECOND_DAY);
     const insertSpy = rejectAwardInserts(device);
@@ -177,6 +165,38 @@ describe('awards', () => {
     await emitSteps(device, 10);
 
     expect(device.controls.getState().loggedErrors).toHaveLength(1);
+  });
+});
+
+describe('after travel from 00:30 in Asia/Dubai to the previous date in Europe/London', () => {
+  let device;
+
+  beforeEach(async () => {
+    globalThis.setTimeZone('Asia/Dubai');
+    const dubaiDevice = await startServices({
+      startTime: '2027-01-10T00:30:00',
+      installDate: '2026-12-31',
+      stepSamples: createDailySamples('2026-12-31', '2027-01-09', 8000),
+    });
+    globalThis.setTimeZone('Europe/London');
+    device = await restartServices(dubaiDevice);
+  });
+
+  test('the streak stays 10', () => {
+    expect(device.services.activity.todayStore.getState().progress).toMatchObject({
+      lastComputedDate: '2027-01-09',
+      currentStreak: 10,
+    });
+  });
+
+  test('no award is repeated', () => {
+    expect(listAwardIds(device)).toEqual([
+      'goal-days-10',
+      'distance-42',
+      'streak-7',
+      'streak-3',
+      'challenges-1',
+    ]);
   });
 });
 
