@@ -1,4 +1,5 @@
 // Hijri dates in the Umm al-Qura calendar.
+import { toLocalDate } from './dates';
 import { toAsciiDigits } from './digits';
 
 const DAY_MS = 86400000;
@@ -30,7 +31,7 @@ export function getHijriDate(date, offsetDays) {
 }
 
 function formatEpochDay(epochDay) {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+  return toLocalDate(new Date(1970, 0, 1 + epochDay, 12));
 }
 
 // The mean month length locates the middle of the month, and one Intl call gives that day's number.

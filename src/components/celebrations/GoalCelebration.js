@@ -1,10 +1,14 @@
 // Celebrates the day's step goal.
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useStyles } from '../../context/ThemeContext';
 import ProgressRing from '../charts/ProgressRing';
 import { AppText, Chip, Icon } from '../common';
 import CelebrationOverlay from './CelebrationOverlay';
 
 export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
+  const styles = useStyles(createStyles);
   const { t } = useLocale();
 
   return (
@@ -14,9 +18,11 @@ export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
       title={t('today.celebration.title')}
       onDismiss={onDismiss}
       emblem={
-        <ProgressRing size={184} strokeWidth={16} progress={1} color="accent">
-          <Icon name="checkmark" size={88} color="accent" />
-        </ProgressRing>
+        <View style={styles.disc}>
+          <ProgressRing size={184} strokeWidth={16} progress={1} color="accent">
+            <Icon name="footsteps" size={80} color="accent" />
+          </ProgressRing>
+        </View>
       }
     >
       <AppText variant="heading" color="accent">
@@ -26,3 +32,8 @@ export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
     </CelebrationOverlay>
   );
 }
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    disc: { padding: spacing.xs, borderRadius: radii.round, backgroundColor: colors.surface },
+  });

@@ -77,12 +77,19 @@ describe('Badges', () => {
 });
 
 describe('Badge Detail', () => {
-  test('gives the criteria, date and share button of an earned badge', async () => {
+  test('gives the criteria and date of an earned badge', async () => {
     await openBadges(FOUR_DAY_STREAK, 'earned-badge-streak-3');
 
     expect(screen.getByText('Meet your step goal 3 days in a row.')).toBeVisible();
     expect(screen.getByText('11 January 2027')).toBeVisible();
-    expect(screen.getByText('Share badge')).toBeVisible();
+  });
+
+  test('opens the story of an earned badge for sharing', async () => {
+    await openBadges(FOUR_DAY_STREAK, 'earned-badge-streak-3');
+
+    await pressTestId('badge-share');
+
+    expect(screen.getByTestId('story-share')).toBeVisible();
   });
 
   test('gives the progress of a locked badge and no share button', async () => {
