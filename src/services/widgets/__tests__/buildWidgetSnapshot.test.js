@@ -85,7 +85,16 @@ describe('after midnight', () => {
   });
 
   test('applies a Ramadan goal that starts on the new date', async () => {
-    const ramadanPeriods = [{ startDate: '2027-02-08', endDate: '2027-03-08', stepGoal: 5000 }];
+    const ramadanPeriods = [
+      {
+        hijriYear: 1448,
+        startDate: '2027-02-08',
+        endDate: '2027-03-08',
+        stepGoal: 5000,
+        startHour: 20,
+        endHour: 23,
+      },
+    ];
     const { days } = await createWidgetSnapshot({
       startTime: '2027-02-07T20:00:00',
       settings: { ramadanPeriods },

@@ -1,7 +1,6 @@
 import { createTestDevice } from '../../../../test/createTestDevice';
 import { advanceClock, restartServices, startServices } from '../../../../test/startServices';
 import { WIDGET_SCENARIO } from '../../../../test/widgetSnapshots';
-import { deleteAllRows } from '../../../storage/deleteAllRows';
 import { loadServices } from '../..';
 
 /** Resolves after the first publish, with `publishSnapshot` spying on the later ones. */
@@ -106,8 +105,7 @@ test('publishes from a background task that never starts the services', async ()
 test('replaces every copy with the onboarding snapshot after the data is deleted', async () => {
   const { services, controls } = await startPublishing();
 
-  await services.database.runTransaction(deleteAllRows);
-  await services.loadAll();
+  await services.backup.deleteAllData();
   await advanceClock(1000);
 
   const { widgetSnapshot, watchSnapshot } = controls.getState();
