@@ -16,7 +16,7 @@ export const TILE_MEDAL_SIZE = 80;
 /** Without `award` the badge is locked. While `isMedalDeferred`, the medal's space stays empty. */
 export default memo(function BadgeTile({ badge, award, isMedalDeferred }) {
   const locale = useLocale();
-  const { t, language, formatFullDate, formatPercent } = locale;
+  const { t, language, formatDayMonth, formatFullDate, formatPercent, formatYear } = locale;
   const navigation = useNavigation();
   const title = getBadgeTitle(badge.key, language);
   // Whole percentages, so that most pedometer events render no tile.
@@ -52,7 +52,7 @@ export default memo(function BadgeTile({ badge, award, isMedalDeferred }) {
       </AppText>
       {award && (
         <AppText variant="label" weight="regular" align="center" color="onSurfaceVariant">
-          {formatFullDate(award.date)}
+          {`${formatDayMonth(award.date, 'abbreviated')} ${formatYear(award.date)}`}
         </AppText>
       )}
       {!award && percent > 0 && (
