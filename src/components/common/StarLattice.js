@@ -23,26 +23,29 @@ export default memo(function StarLattice({ color, size = 260, opacity = 0.2 }) {
   const gradientId = useId();
 
   return (
-    <View aria-hidden style={styles.corner}>
-      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
-        <Defs>
-          <RadialGradient
-            id={gradientId}
-            gradientUnits="userSpaceOnUse"
-            cx={cornerX}
-            cy={0}
-            r={VIEW_BOX_SIZE}
-          >
-            <Stop offset={0} stopColor={colors[color]} stopOpacity={opacity} />
-            <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Path d={LATTICE_PATH} fill="none" stroke={`url(#${gradientId})`} strokeWidth={2} />
-      </Svg>
+    <View aria-hidden style={styles.bounds}>
+      <View style={styles.corner}>
+        <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
+          <Defs>
+            <RadialGradient
+              id={gradientId}
+              gradientUnits="userSpaceOnUse"
+              cx={cornerX}
+              cy={0}
+              r={VIEW_BOX_SIZE}
+            >
+              <Stop offset={0} stopColor={colors[color]} stopOpacity={opacity} />
+              <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Path d={LATTICE_PATH} fill="none" stroke={`url(#${gradientId})`} strokeWidth={2} />
+        </Svg>
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 0, end: 0, pointerEvents: 'none' },
+  bounds: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  corner: { position: 'absolute', top: 0, end: 0 },
 });
