@@ -67,7 +67,7 @@ test('acceptance check 6: a completed session has a log and a sample', async ({
   await page.getByTestId('summary-close').click();
   await page.getByTestId('open-workout-log').click();
 
-  await expect(page.getByTestId('workout-log-row')).toHaveText(/Evening.*01:15.*2 exercises/);
+  await expect(page.getByTestId('workout-log-row')).toHaveText(/Evening.*1 min.*2 exercises/);
   expect((await preview.callControl('getState')).workoutSamples).toHaveLength(1);
 });
 

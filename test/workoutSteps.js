@@ -1,5 +1,5 @@
 // User actions that several workout tests repeat.
-import { pressControl, pressTestId, renderApp } from './renderApp';
+import { pressTestId, renderApp } from './renderApp';
 import { createCustomWorkoutRows } from './workoutFixtures';
 
 export async function renderWorkoutsTab(scenario) {
@@ -22,7 +22,7 @@ export async function renderSessionPlayer(workoutOverrides, scenario) {
 
 /** Adds exercises from the first rows of the picker to the open builder. */
 export async function pickExercises(exerciseKeys) {
-  await pressControl('Add exercises');
+  await pressTestId('builder-add');
   for (const exerciseKey of exerciseKeys) await pressTestId(`exercise-${exerciseKey}`);
   await pressTestId('picker-add');
 }

@@ -1,3 +1,4 @@
+import { createCustomWorkoutRows, createTimedStep } from '../../test/workoutFixtures';
 import { advancePreviewClock } from '../support/advancePreviewClock';
 import { captureScreen } from '../support/captureScreen';
 
@@ -75,20 +76,21 @@ captureWorkoutScreen('session-sound', [...PLAN_EXERCISE, 'session-sound']);
 captureWorkoutScreen('session-reps', REP_STEP);
 captureWorkoutScreen('session-rest', [...REP_STEP, 'session-done']);
 captureWorkoutScreen('session-quit', [...REP_STEP, 'session-done', 'header-back']);
-captureWorkoutScreen(
-  'session-side-change',
-  ['workouts-sessions', 'workout-before-walk', 'workout-start', ...Array(7).fill('session-skip')],
-  {
-    async finish({ page, preview }) {
-      await advancePreviewClock(preview, 18);
-      await page.getByTestId('session-side-change').waitFor();
-    },
+captureWorkoutScreen('session-side-change', [...CUSTOM_PLAYER, 'session-skip'], {
+  scenario: {
+    ...EMPTY_SCENARIO,
+    tableRows: createCustomWorkoutRows({ steps: [createTimedStep('side-plank', 40)] }),
   },
-);
+  async finish({ page, preview }) {
+    await advancePreviewClock(preview, 16);
+    await page.getByTestId('session-side-change').waitFor();
+  },
+});
 captureWorkoutScreen('session-summary', PLAN_EXERCISE, {
   async finish({ page, preview }) {
     await advancePreviewClock(preview, 200);
     await page.getByTestId('session-done').waitFor();
-    await clickTestIds(page, ['header-back', 'dialog-confirm', 'session-summary']);
+    await clickTestIds(page, ['header-back', 'dialog-confirm']);
+    await page.getByTestId('session-summary').waitFor();
   },
 });

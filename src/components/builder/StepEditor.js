@@ -12,7 +12,7 @@ import ExerciseThumbnail from '../workouts/ExerciseThumbnail';
 import { formatStepAmount } from '../workouts/workoutText';
 import StepFields from './StepFields';
 
-export const DRAG_DELAY_MS = 150;
+const DRAG_DELAY_MS = 150;
 
 function formatStepSummary(stepValues, locale) {
   const step = parseStepValues(stepValues);

@@ -56,7 +56,7 @@ export default function SessionStage({ session }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 130 },
+  stage: { flexGrow: 1, minHeight: 130, paddingVertical: spacing.sm },
   banner: {
     alignSelf: 'stretch',
     justifyContent: 'center',

@@ -65,7 +65,7 @@ export default function SessionSummary({ summary }) {
           {formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale)}
         </AppText>
       </View>
-      <Card>
+      <Card style={styles.stats}>
         <StatRow stats={stats} />
       </Card>
       {planResult && <PlanResultCard {...planResult} />}
@@ -76,5 +76,6 @@ export default function SessionSummary({ summary }) {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.lg },
+  stats: { paddingHorizontal: 0 },
   titles: { marginBottom: spacing.md },
 });

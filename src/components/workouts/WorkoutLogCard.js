@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday } from '../../domain/dates';
 import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
+import { toDisplayMinutes } from '../../domain/workouts/steps';
 import { Card, Chip, IconTile, ListRow, Row } from '../common';
 import ExerciseThumbnail from './ExerciseThumbnail';
 import { formatWorkoutName } from './workoutText';
@@ -11,7 +12,7 @@ const TILE_SIZE = 48;
 
 export default memo(function WorkoutLogCard({ log }) {
   const locale = useLocale();
-  const { t, formatDayMonth, formatDuration, formatTimeOfDay, formatWeekday } = locale;
+  const { t, formatDayMonth, formatTimeOfDay, formatWeekday } = locale;
   const coverKey = findBundledWorkout(log.workoutId, locale.language)?.coverExerciseKey;
 
   return (
@@ -31,7 +32,10 @@ export default memo(function WorkoutLogCard({ log }) {
         })}
       />
       <Row isWrapping>
-        <Chip icon="time-outline" label={formatDuration(log.activeSec)} />
+        <Chip
+          icon="time-outline"
+          label={t('common.minutes', { count: toDisplayMinutes(log.activeSec) })}
+        />
         <Chip icon="checkmark" label={t('workouts.exerciseCount', { count: log.completedSteps })} />
         <Chip
           icon="flame-outline"

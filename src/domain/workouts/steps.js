@@ -29,10 +29,15 @@ export function estimateStepSec({ exerciseKey, mode, amount }) {
   return (amount * getDefaultAmount(exerciseKey, 'time')) / getDefaultAmount(exerciseKey, mode);
 }
 
+/** Rounds to whole minutes, and never to 0. */
+export function toDisplayMinutes(durationSec) {
+  return Math.max(1, Math.round(durationSec / 60));
+}
+
 /** Includes the rests, except that of the last step, which is never played. */
 export function estimateDurationMin(steps) {
   const totalSec = sum(steps, estimateStepSec) + sum(steps.slice(0, -1), (step) => step.restSec);
-  return Math.max(1, Math.round(totalSec / 60));
+  return toDisplayMinutes(totalSec);
 }
 
 /** MET includes the resting rate of 1, which active energy excludes. */

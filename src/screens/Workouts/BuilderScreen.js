@@ -6,7 +6,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import uuid from 'react-native-uuid';
 import AddStepsPanel from '../../components/builder/AddStepsPanel';
 import BuilderHeader from '../../components/builder/BuilderHeader';
-import StepEditor, { DRAG_DELAY_MS } from '../../components/builder/StepEditor';
+import StepEditor from '../../components/builder/StepEditor';
 import { Button, DiscardGuard, Screen, StackHeader } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -16,14 +16,14 @@ import { MAX_STEP_COUNT } from '../../domain/workouts/steps';
 import { useAction } from '../../hooks/useAction';
 import { useBuilderForm } from '../../hooks/useBuilderForm';
 
-// The pan activates just after the handle's long press, so it leaves scrolling and swipe back alone.
-const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+// The pan needs vertical movement to activate, so it cancels neither a tap nor swipe back.
+const PAN_ACTIVATION_RANGE = [-8, 8];
 
 export default function BuilderScreen({ navigation, route }) {
   const { workout, addedExerciseKeys } = route.params ?? {};
   const { t } = useLocale();
   const listRef = useRef(null);
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY(PAN_ACTIVATION_RANGE), []);
   // One id for the life of the form, so that a repeated save replaces the first.
   const [workoutId] = useState(() => workout?.id ?? uuid.v4());
   const [isSaved, setIsSaved] = useState(false);

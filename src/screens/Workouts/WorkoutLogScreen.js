@@ -1,6 +1,7 @@
 // Every saved session, newest first and grouped by month.
 import { groups, sum } from 'd3-array';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   EmptyState,
@@ -46,7 +47,7 @@ function LogTotals({ logs }) {
 
   return (
     <>
-      <Card>
+      <Card style={styles.totals}>
         <StatRow stats={stats} />
       </Card>
       <HealthWriteNotice />
@@ -96,3 +97,7 @@ export default function WorkoutLogScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: 0 },
+});
