@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { BODY_AREAS, getExerciseName } from '../../domain/workouts/exercises';
-import { filterLibrary } from '../../domain/workouts/exerciseSearch';
+import { filterLibrary } from '../../domain/workouts/filterLibrary';
 import { AppText, ChoiceTile, EmptyState, Row, SectionHeader, TextField } from '../common';
 import CardList from './CardList';
 

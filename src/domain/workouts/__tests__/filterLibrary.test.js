@@ -1,4 +1,4 @@
-import { filterLibrary } from '../exerciseSearch';
+import { filterLibrary } from '../filterLibrary';
 
 function listMatchingKeys(filters) {
   return filterLibrary(filters).map(({ key }) => key);
