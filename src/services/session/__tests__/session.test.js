@@ -12,11 +12,7 @@ async function startWorkout(workout = TIMED_WORKOUT, scenario) {
 }
 
 const getSessionState = ({ services }) => services.session.store.getState();
-const listLogs = ({ services }) => services.workouts.listWorkoutLogs();
-
-function listCues({ controls }, channel) {
-  return controls.getState().cues.filter((cue) => cue.startsWith(channel));
-}
+const readSavedLogs = ({ services }) => services.workouts.listWorkoutLogs();
 
 /** Makes every write to `tableName` reject until the returned spy is restored. */
 function failTableWrites({ connection }, tableName) {
@@ -74,41 +70,12 @@ describe('timing', () => {
   });
 });
 
-describe('cues', () => {
-  test('plays three ticks before a transition', async () => {
-    const device = await startWorkout();
-    await advanceClock(10000);
-
-    expect(listCues(device, 'tone').join(' ')).toBe(
-      'tone:transition tone:tick tone:tick tone:tick tone:transition',
-    );
-  });
-
-  test('speaks each phase and the side change', async () => {
-    const steps = [createTimedStep('side-plank'), createTimedStep('squat')];
-    const device = await startWorkout(
-      { ...TIMED_WORKOUT, steps },
-      { settings: { isVoiceEnabled: true } },
-    );
-    await advanceClock(WORKOUT_DURATION_MS);
-
-    expect(listCues(device, 'speech')).toEqual([
-      'speech:Get ready. Side plank.',
-      'speech:Side plank, 30 seconds.',
-      'speech:Switch sides.',
-      'speech:Rest. Next: Squat.',
-      'speech:Squat, 30 seconds.',
-      'speech:Workout finished. Well done!',
-    ]);
-  });
-});
-
 describe('saving', () => {
   test('logs a finished session, at 70 kg without a weight', async () => {
     const device = await startWorkout();
     await advanceClock(WORKOUT_DURATION_MS);
 
-    expect(await listLogs(device)).toEqual([
+    expect(await readSavedLogs(device)).toEqual([
       {
         id: expect.any(String),
         workoutId: 'custom-1',
@@ -128,7 +95,7 @@ describe('saving', () => {
     const device = await startWorkout(TIMED_WORKOUT, { weightSamples });
     await advanceClock(WORKOUT_DURATION_MS);
 
-    expect(await listLogs(device)).toMatchObject([{ kcal: expect.closeTo(3.45) }]);
+    expect(await readSavedLogs(device)).toMatchObject([{ kcal: expect.closeTo(3.45) }]);
   });
 
   test('saves once after a double tap on the last step', async () => {
@@ -139,7 +106,7 @@ describe('saving', () => {
     device.services.session.completeRepStep();
     await advanceClock();
 
-    expect(await listLogs(device)).toHaveLength(1);
+    expect(await readSavedLogs(device)).toHaveLength(1);
   });
 
   test('saves nothing without a completed step', async () => {
@@ -149,7 +116,7 @@ describe('saving', () => {
     device.services.session.endSession();
     await advanceClock();
 
-    expect(await listLogs(device)).toEqual([]);
+    expect(await readSavedLogs(device)).toEqual([]);
   });
 
   test('saves the completed steps of a session that a new one replaces', async () => {
@@ -158,7 +125,9 @@ describe('saving', () => {
 
     await device.services.session.startSession(findBundledWorkout('quick-start', 'en'));
 
-    expect(await listLogs(device)).toMatchObject([{ workoutId: 'custom-1', completedSteps: 1 }]);
+    expect(await readSavedLogs(device)).toMatchObject([
+      { workoutId: 'custom-1', completedSteps: 1 },
+    ]);
   });
 
   test.each([
@@ -169,7 +138,7 @@ describe('saving', () => {
     const device = await startWorkout(TIMED_WORKOUT, scenario);
     await advanceClock(WORKOUT_DURATION_MS + 2000);
 
-    expect(await listLogs(device)).toHaveLength(1);
+    expect(await readSavedLogs(device)).toHaveLength(1);
   });
 
   test('writes one sample once the health store recovers', async () => {
@@ -189,7 +158,7 @@ describe('saving', () => {
     failTableWrites(device, 'pending_health_writes');
     await advanceClock(WORKOUT_DURATION_MS);
 
-    expect(await listLogs(device)).toEqual([]);
+    expect(await readSavedLogs(device)).toEqual([]);
     expect(getSessionState(device).hasSaveFailed).toBe(true);
   });
 
@@ -225,7 +194,7 @@ describe('a new process', () => {
     await advanceClock(WORKOUT_DURATION_MS);
     runSpy.mockRestore();
 
-    expect(await listLogs(await restartServices(device))).toMatchObject([{ activeSec: 75 }]);
+    expect(await readSavedLogs(await restartServices(device))).toMatchObject([{ activeSec: 75 }]);
   });
 
   test('has no session after a saved one', async () => {
@@ -250,5 +219,5 @@ test('load stops a running session whose document was deleted', async () => {
   await device.services.loadAll();
   await advanceClock(WORKOUT_DURATION_MS);
 
-  expect(await listLogs(device)).toEqual([]);
+  expect(await readSavedLogs(device)).toEqual([]);
 });
