@@ -1,5 +1,5 @@
 import { advanceClock, restartServices, startServices } from '../../../../test/startServices';
-import { createRepStep, createTimedStep, TIMED_WORKOUT } from '../../../../test/workoutFixtures';
+import { createRepStep, TIMED_WORKOUT } from '../../../../test/workoutFixtures';
 import { findBundledWorkout } from '../../../domain/workouts/bundledWorkouts';
 import { deleteAllRows } from '../../../storage/deleteAllRows';
 

@@ -20,7 +20,7 @@ describe('cues', () => {
     const steps = [createTimedStep('side-plank'), createTimedStep('squat')];
     const device = await startServices({ settings: { isVoiceEnabled: true } });
     await device.services.session.startSession({ ...TIMED_WORKOUT, steps });
-    await advanceClock(WORKOUT_DURATION_MS);
+    await advanceClock(85000);
 
     expect(listCues(device, 'speech')).toEqual([
       'speech:Get ready. Side plank.',
