@@ -85,6 +85,7 @@ export function createFakeLocationTracker({ scenario, fakeStore, clock }) {
     },
 
     emitLocations,
+    deliverFix,
 
     /** Walks `distanceM` along the simulated route at once, and moves the clock with it. */
     skipDistance(distanceM) {

@@ -43,7 +43,8 @@ export default function TileMap({ isPanned, onPan, ...routeProps }) {
           ref={mapRef}
           style={styles.map}
           initialRegion={region}
-          mapPadding={{ ...padding, left: 0, right: 0 }}
+          // On Android, a padding update before the map is ready dereferences null.
+          mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
           userInterfaceStyle={isDark ? 'dark' : 'light'}
           scrollEnabled={Boolean(onPan)}
           zoomEnabled={Boolean(onPan)}

@@ -12,6 +12,7 @@ import GridLines from './GridLines';
 import RouteMarker from './RouteMarker';
 import RoutePath, { ROUTE_STROKE_WIDTH } from './RoutePath';
 import ScaleBar from './ScaleBar';
+import UnknownPosition from './UnknownPosition';
 
 const INITIAL_SIZE = { width: 320, height: 260 };
 const MIN_VIEWPORT_SIZE = 48;
@@ -60,7 +61,11 @@ export default function RouteGrid({ polyline, region, position, isPositionConnec
         )}
       </Svg>
       <View style={[styles.viewport, { top: padding.top, height: viewportHeight }]}>
-        {region && <ScaleBar length={scaleLength} width={scaleWidth} style={styles.scaleBar} />}
+        {region ? (
+          <ScaleBar length={scaleLength} width={scaleWidth} style={styles.scaleBar} />
+        ) : (
+          <UnknownPosition maxSize={viewportHeight} />
+        )}
         {listRouteMarkers(polyline, position, units).map(({ key, coordinate, ...markerProps }) => {
           const [translateX, translateY] = projectCoordinate(coordinate);
           return (

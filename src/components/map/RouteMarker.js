@@ -2,12 +2,14 @@
 import { StyleSheet, View } from 'react-native';
 import { addOpacity, radii } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useStyles } from '../../context/ThemeContext';
+import { useStyles, useTheme } from '../../context/ThemeContext';
 import { AppText, Icon } from '../common';
 
 export default function RouteMarker({ type, number }) {
   const styles = useStyles(createStyles);
   const { formatNumber } = useLocale();
+  const { colors, isDark } = useTheme();
+  const borderColor = isDark ? colors.onSurface : colors.surface;
 
   return (
     <View testID={`route-marker-${type}`} style={[styles.circle, styles[type]]}>
@@ -17,7 +19,7 @@ export default function RouteMarker({ type, number }) {
         </AppText>
       )}
       {type === 'finish' && <Icon name="flag" size={12} color="onAccent" />}
-      {type === 'position' && <View style={[styles.circle, styles.positionDot]} />}
+      {type === 'position' && <View style={[styles.circle, styles.positionDot, { borderColor }]} />}
     </View>
   );
 }
@@ -45,7 +47,6 @@ const createStyles = (colors) =>
       width: 22,
       height: 22,
       borderWidth: 3,
-      borderColor: colors.onSurface,
       backgroundColor: colors.accent,
     },
   });

@@ -7,7 +7,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { sizes, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { fitRegion } from '../../domain/walk/mapRegion';
-import { useWalkState, useWalkStatus } from '../../hooks/useWalk';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLocationAccess, useWalkState, useWalkStatus } from '../../hooks/useWalk';
 import { Chip, IconButton, Row } from '../common';
 import RouteMap from '../map/RouteMap';
 
@@ -21,8 +22,10 @@ export default function LiveMap({ coveredHeight }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const controlsTop = useSafeAreaInsets().top + spacing.md;
+  const [controlsSize, handleControlsLayout] = useLayoutSize({ height: sizes.touchTarget });
   const status = useWalkStatus();
   const isActive = status !== 'idle';
+  const isRecording = useLocationAccess().data === 'granted' && status === 'recording';
   // The camera shows the 'route', follows the 'position', or stays where it was 'panned'.
   const [cameraMode, setCameraMode] = useState('route');
   const isFollowing = cameraMode === 'position';
@@ -36,7 +39,7 @@ export default function LiveMap({ coveredHeight }) {
   );
 
   const renderControls = (tileSwitch) => (
-    <Row style={[styles.controls, { top: controlsTop }]}>
+    <Row onLayout={handleControlsLayout} style={[styles.controls, { top: controlsTop }]}>
       <IconButton
         icon="chevron-down"
         label={t(isActive ? 'walk.minimize' : 'common.close')}
@@ -47,11 +50,7 @@ export default function LiveMap({ coveredHeight }) {
         {!tileSwitch && (
           <Chip
             icon="cloud-offline-outline"
-            label={t(
-              status === 'recording'
-                ? 'walk.map.unavailableWhileRecording'
-                : 'walk.map.unavailable',
-            )}
+            label={t(isRecording ? 'walk.map.unavailableWhileRecording' : 'walk.map.unavailable')}
           />
         )}
       </View>
@@ -80,7 +79,7 @@ export default function LiveMap({ coveredHeight }) {
       region={region}
       position={position}
       isPositionConnected={isPositionConnected}
-      padding={{ top: controlsTop + sizes.touchTarget, bottom: coveredHeight + spacing.lg }}
+      padding={{ top: controlsTop + controlsSize.height, bottom: coveredHeight + spacing.lg }}
       isPanned={cameraMode === 'panned'}
       onPan={isActive ? () => setCameraMode('panned') : undefined}
       renderControls={renderControls}

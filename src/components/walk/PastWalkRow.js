@@ -16,13 +16,13 @@ const PERIOD_ICONS = {
 };
 
 function PastWalkRow({ walkLog: { id, date, startedAt, distanceM, activeSec } }) {
-  const { t, formatDayMonth, formatDistance, formatDuration, formatWeekday } = useLocale();
+  const { t, formatDayMonth, formatDistance, formatWeekday } = useLocale();
   const navigation = useNavigation();
   const period = getDayPeriod(new Date(startedAt));
   const name = t(`walk.name.${period}`);
   const day = `${formatWeekday(getWeekday(date))} ${formatDayMonth(date)}`;
   const distance = formatDistance(distanceM, 2);
-  const duration = formatDuration(activeSec);
+  const duration = t('common.minutes', { count: Math.round(activeSec / 60) });
 
   return (
     <Card

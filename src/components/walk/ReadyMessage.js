@@ -1,6 +1,6 @@
 // The signal quality before a walk, with advice. It watches the position while its screen is focused.
 import { useFocusEffect } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
@@ -14,7 +14,7 @@ export default function ReadyMessage() {
   useFocusEffect(useServices().walk.watchSignal);
 
   return (
-    <View style={styles.message}>
+    <ScrollView bounces={false} contentContainerStyle={styles.message}>
       <SignalChip />
       <AppText variant="title" role="heading" align="center">
         {t('walk.ready.title')}
@@ -22,7 +22,7 @@ export default function ReadyMessage() {
       <AppText color="onSurfaceVariant" align="center">
         {t(isSignalWeak ? 'walk.ready.weakSignal' : 'walk.ready.message')}
       </AppText>
-    </View>
+    </ScrollView>
   );
 }
 

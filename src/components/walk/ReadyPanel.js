@@ -1,5 +1,5 @@
 // The panel before a walk: the signal or an explainer, and Start.
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useLocationAccess, useRecordingStart } from '../../hooks/useWalk';
 import { Button, QueryContent, SkeletonBlock } from '../common';
@@ -22,17 +22,15 @@ export default function ReadyPanel() {
 
   return (
     <>
-      <ScrollView bounces={false}>
-        <QueryContent query={accessQuery} skeleton={skeleton}>
-          {(accessState) =>
-            isGranted ? (
-              <ReadyMessage />
-            ) : (
-              <LocationExplainer accessState={accessState} onRetry={accessQuery.refetch} />
-            )
-          }
-        </QueryContent>
-      </ScrollView>
+      <QueryContent query={accessQuery} skeleton={skeleton}>
+        {(accessState) =>
+          isGranted ? (
+            <ReadyMessage />
+          ) : (
+            <LocationExplainer accessState={accessState} onRetry={accessQuery.refetch} />
+          )
+        }
+      </QueryContent>
       <Button
         variant={isGranted ? 'primary' : 'secondary'}
         icon="play"

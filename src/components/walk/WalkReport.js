@@ -1,4 +1,4 @@
-// The figures of a saved walk: totals, signal gaps, the health store write and splits.
+// The figures of a saved walk: totals, signal gaps and splits.
 import { useLocale } from '../../context/LocaleContext';
 import { useSettings } from '../../hooks/useSettings';
 import { Card, Divider, Notice, StatRow } from '../common';

@@ -29,9 +29,12 @@ export function getWalkStatus(walk) {
   return walk.intervals.at(-1).endMs === null ? 'recording' : 'paused';
 }
 
-export function getActiveSec({ intervals }, nowMs) {
-  const activeMs = sum(intervals, ({ startMs, endMs }) => Math.max(0, (endMs ?? nowMs) - startMs));
-  return Math.floor(activeMs / 1000);
+function getActiveMs({ intervals }, nowMs) {
+  return sum(intervals, ({ startMs, endMs }) => Math.max(0, (endMs ?? nowMs) - startMs));
+}
+
+export function getActiveSec(walk, nowMs) {
+  return Math.floor(getActiveMs(walk, nowMs) / 1000);
 }
 
 export function getGapSec({ track }) {
@@ -46,7 +49,7 @@ export function isWalkTooShort(walk, nowMs) {
 
 /** Interpolates the time of each kilometre and mile that was passed since `previousTrack`. */
 function extendSplitTimes(walk, previousTrack) {
-  const { distanceM, acceptedFix } = walk.track;
+  const { distanceM, acceptedFix, gapMs } = walk.track;
   const splitTimes = { ...walk.splitTimes };
   for (const units of Object.keys(splitTimes)) {
     const unitM = getDistanceUnitM(units);
@@ -55,8 +58,8 @@ function extendSplitTimes(walk, previousTrack) {
       const msPerMetre =
         (acceptedFix.timeMs - previousTrack.acceptedFix.timeMs) /
         (distanceM - previousTrack.distanceM);
-      const activeSec = getActiveSec(walk, acceptedFix.timeMs - overshootM * msPerMetre);
-      splitTimes[units] = [...splitTimes[units], activeSec - getGapSec(walk)];
+      const activeMs = getActiveMs(walk, acceptedFix.timeMs - overshootM * msPerMetre);
+      splitTimes[units] = [...splitTimes[units], Math.round((activeMs - gapMs) / 1000)];
     }
   }
   return splitTimes;

@@ -1,4 +1,5 @@
 import { advanceClock, restartServices, startServices } from '../../../../test/startServices';
+import { ROUTE_POINT, WALKING_WORKOUT } from '../../../../test/healthWriteFixtures';
 import {
   insertPendingHealthWrite,
   listPendingHealthWrites,
@@ -6,40 +7,32 @@ import {
 import { insertRoutePoints, listRoutePoints } from '../../../storage/routePointRepository';
 import { HEALTH_STORE_TIMEOUT_MS } from '../../addHealthStoreTimeout';
 
-const WALK = {
-  id: 'walk-1',
-  activityType: 'walking',
-  startedAt: '2027-01-13T15:00:00.000Z',
-  endedAt: '2027-01-13T15:05:00.000Z',
-  kcal: 14,
-  distanceM: 400,
-};
-const POINT = { time: '2027-01-13T15:00:01.000Z', latitude: 24.7, longitude: 46.7, accuracyM: 5 };
-
 async function startWithPendingWalk(scenario) {
   const device = await startServices(scenario);
-  await insertPendingHealthWrite(device.services.database, WALK);
-  await insertRoutePoints(device.services.database, WALK.id, [POINT]);
+  await insertPendingHealthWrite(device.services.database, WALKING_WORKOUT);
+  await insertRoutePoints(device.services.database, WALKING_WORKOUT.id, [ROUTE_POINT]);
   return device;
 }
 
 test('writes a pending workout with its route', async () => {
   const { services, controls } = await startWithPendingWalk();
   await services.healthWrites.flushPendingWrites();
-  expect(controls.getState().workoutSamples).toMatchObject([{ ...WALK, route: [POINT] }]);
+  expect(controls.getState().workoutSamples).toMatchObject([
+    { ...WALKING_WORKOUT, route: [ROUTE_POINT] },
+  ]);
 });
 
 test('deletes the pending write and its route points once the store has them', async () => {
   const { services } = await startWithPendingWalk();
   await services.healthWrites.flushPendingWrites();
   expect(await listPendingHealthWrites(services.database)).toEqual([]);
-  expect(await listRoutePoints(services.database, WALK.id)).toEqual([]);
+  expect(await listRoutePoints(services.database, WALKING_WORKOUT.id)).toEqual([]);
 });
 
 test('keeps the route points when the write fails', async () => {
   const { services } = await startWithPendingWalk({ healthStoreMode: 'failing' });
   await services.healthWrites.flushPendingWrites();
-  expect(await listRoutePoints(services.database, WALK.id)).toMatchObject([POINT]);
+  expect(await listRoutePoints(services.database, WALKING_WORKOUT.id)).toMatchObject([ROUTE_POINT]);
 });
 
 test('reports a write without permission as denied', async () => {
@@ -80,7 +73,7 @@ test('writes no duplicate when the local deletion fails after the save', async (
 test('continues with later writes after one fails', async () => {
   const { services, controls } = await startWithPendingWalk();
   await insertPendingHealthWrite(services.database, {
-    ...WALK,
+    ...WALKING_WORKOUT,
     id: 'walk-2',
     startedAt: '2027-01-13T15:01:00.000Z',
   });
