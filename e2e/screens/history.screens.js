@@ -47,7 +47,7 @@ captureScreen('history-calendar', {
 
 captureScreen('ramadan-offer', {
   scenario: RAMADAN_OFFER_SCENARIO,
-  navigate: ({ page }) => scrollToTestId(page, 'ramadan-offer-accept'),
+  navigate: ({ page }) => scrollToTestId(page, 'ramadan-offer'),
 });
 
 captureScreen('ramadan-calendar', {

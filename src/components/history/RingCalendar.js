@@ -10,7 +10,7 @@ import MiniRing from '../charts/MiniRing';
 import { AppText, Icon } from '../common';
 import MonthGrid from './MonthGrid';
 
-const RING_SIZE = 36;
+const RING_SIZE = 34;
 const RING_STROKE_WIDTH = 3;
 
 function RingDay({ date, dayNumber, color }) {
@@ -61,8 +61,8 @@ const styles = StyleSheet.create({
   center: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 24,
-    height: 24,
+    width: 22,
+    height: 22,
     borderRadius: radii.round,
   },
 });

@@ -4,9 +4,9 @@ import { STORY_THEMES } from '../../constants/stories';
 import { radii, spacing } from '../../constants/theme';
 import StoryBackground from '../stories/StoryBackground';
 
-export default function RamadanBanner({ children }) {
+export default function RamadanBanner({ testID, children }) {
   return (
-    <StoryBackground isCompact theme={STORY_THEMES.navy} style={styles.banner}>
+    <StoryBackground isCompact theme={STORY_THEMES.navy} style={styles.banner} testID={testID}>
       {children}
     </StoryBackground>
   );

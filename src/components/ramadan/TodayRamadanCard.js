@@ -18,7 +18,7 @@ function RamadanOffer({ ramadan, onAccept }) {
   const dismissal = useAction(useServices().ramadan.dismissOffer);
 
   return (
-    <RamadanBanner>
+    <RamadanBanner testID="ramadan-offer">
       <RamadanHeading ramadan={ramadan} />
       <AppText>{t('ramadan.offer.message')}</AppText>
       <Row isWrapping>

@@ -34,5 +34,5 @@ export default function PeriodPickerSheet({ period, ranges, selectedRange, onSel
 
 const styles = StyleSheet.create({
   options: { alignItems: 'stretch' },
-  option: { flexGrow: 1, flexBasis: '40%' },
+  option: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

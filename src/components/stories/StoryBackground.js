@@ -8,14 +8,14 @@ export default function StoryBackground({
   theme,
   isCompact = false,
   latticeSize,
-  style,
   children,
+  ...viewProps
 }) {
   return (
     <ThemeContext value={theme}>
       <LinearGradient
         colors={isCompact ? theme.gradient.slice(0, 2) : theme.gradient}
-        style={style}
+        {...viewProps}
       >
         <StarLattice color="accent" size={latticeSize} />
         {children}

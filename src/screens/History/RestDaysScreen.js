@@ -4,7 +4,7 @@ import {
   AppText,
   Button,
   Card,
-  ListRow,
+  CardHeader,
   ProgressBar,
   Row,
   Screen,
@@ -32,12 +32,10 @@ export default function RestDaysScreen() {
   return (
     <Screen header={<StackHeader title={t('history.restDays.title')} />}>
       <Card latticeColor="cyan">
-        <ListRow
-          icon="cafe"
-          iconColor="cyan"
-          title={t('history.restDays.hint')}
-          subtitle={t('history.restDays.explanation')}
-        />
+        <CardHeader icon="cafe" iconColor="cyan" title={t('history.restDays.hint')} />
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('history.restDays.explanation')}
+        </AppText>
         <ProgressBar progress={markedCount / MAX_REST_DAY_COUNT} color="cyan" />
         <AppText variant="caption" weight="bold" aria-live="polite" testID="rest-day-count">
           {t('history.restDays.marked', { marked: markedCount, max: MAX_REST_DAY_COUNT })}

@@ -154,6 +154,15 @@ describe('Ramadan mode', () => {
     expect(screen.getByLabelText('Daily step goal')).toHaveDisplayValue('4500');
   });
 
+  test('the plan row opens the Ramadan plan', async () => {
+    await renderApp(RAMADAN_SCENARIO);
+    await pressTestId('ramadan-offer-accept');
+
+    await pressControl(/^Ramadan plan/);
+
+    expect(screen.getByRole('button', { name: /Start plan/i })).toBeVisible();
+  });
+
   test('declining removes the offer', async () => {
     await renderApp(RAMADAN_SCENARIO);
 
