@@ -1,8 +1,9 @@
 // Chooses among the recent weeks or the years that have steps. History reaches older weeks.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { formatPeriodName } from '../../i18n/periodFormatters';
-import { ChoiceTile, Row, Sheet } from '../common';
+import { ChoiceTile, Sheet } from '../common';
 
 const MAX_WEEK_COUNT = 8;
 
@@ -16,23 +17,21 @@ export default function PeriodPickerSheet({ period, ranges, selectedRange, onSel
       subtitle={isTruncated && locale.t('stories.olderWeeks')}
       onClose={onClose}
     >
-      <Row role="radiogroup" isWrapping style={styles.options}>
+      <View role="radiogroup" style={styles.options}>
         {(isTruncated ? ranges.slice(0, MAX_WEEK_COUNT) : ranges).map((range) => (
           <ChoiceTile
             key={range.startDate}
             label={formatPeriodName(locale, period, range)}
             isSelected={range.startDate === selectedRange.startDate}
             onPress={() => onSelect(range)}
-            style={styles.option}
             testID={`story-period-${range.startDate}`}
           />
         ))}
-      </Row>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { alignItems: 'stretch' },
-  option: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  options: { gap: spacing.sm },
 });

@@ -11,7 +11,7 @@ import CardHeadline from './CardHeadline';
 import FlameDrawing from './FlameDrawing';
 
 const COLUMN_WIDTH = 8.3;
-const ROW_HEIGHT = 24;
+const ROW_HEIGHT = 22;
 const STREAK_WIDTH = 14;
 const GRID_WIDTH = 30 * COLUMN_WIDTH + STREAK_WIDTH;
 
