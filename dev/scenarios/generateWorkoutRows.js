@@ -69,7 +69,7 @@ export function generateWorkoutRows({ endTime, dayCount }) {
         planKey: PLAN_KEY,
         startDate: planStartDate,
         endDate: null,
-        completedDaysJson: JSON.stringify(completedDays.map(({ dayKey }) => dayKey)),
+        completedDaysJson: JSON.stringify(completedDays.map(({ dayId }) => dayId)),
         state: 'active',
       },
     ],

@@ -1,6 +1,6 @@
 // Keeps records that derive from steps (awards, challenges) in SQLite and in a store.
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { createCoalescedTask } from './createCoalescedTask';
 import { subscribeToValue } from './subscribeToValue';
 
 /** True once a sync has left nothing unread today. Partial history would give wrong records. */
@@ -17,11 +17,9 @@ export function isHistoryComplete({ statusStore, historyStore }) {
 export function createDerivedRecords(services, recordName, writeChanges) {
   const { adapters, database, lifecycle, settings } = services;
   const store = createStore(() => ({ records: null, hasError: false }));
-  const enqueue = pLimit(1);
-  let queuedUpdate = null;
+  const requestUpdate = createCoalescedTask(runUpdate);
 
   async function runUpdate() {
-    queuedUpdate = null;
     try {
       // The flag is read inside the transaction, which can be queued behind a deletion of all data.
       const state = await database.runTransaction(async (transaction) =>
@@ -32,12 +30,6 @@ export function createDerivedRecords(services, recordName, writeChanges) {
       adapters.logger.logError(`Updating ${recordName} failed`, error);
       store.setState({ hasError: true });
     }
-  }
-
-  /** Never rejects. Requests that arrive before an update starts share that update. */
-  function requestUpdate() {
-    queuedUpdate ??= enqueue(runUpdate);
-    return queuedUpdate;
   }
 
   function updateIfStale() {

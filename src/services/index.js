@@ -2,7 +2,7 @@
 import { createCache } from '../storage/cache';
 import { openAppDatabase } from '../storage/database';
 import { createActivityService } from './activity';
-import { addHealthStoreTimeout } from './addHealthStoreTimeout';
+import { addAdapterTimeouts } from './addAdapterTimeouts';
 import { createAppIconService } from './appIcon';
 import { createBackupService } from './backup';
 import { createBadgeService } from './badges';
@@ -55,7 +55,7 @@ const servicesPromiseByAdapters = new WeakMap();
 async function createServices(adapters) {
   const serviceNames = Object.keys(SERVICE_FACTORIES);
   const services = {
-    adapters: { ...adapters, healthStore: addHealthStoreTimeout(adapters.healthStore) },
+    adapters,
     database: await openAppDatabase(adapters.openDatabase),
     cache: createCache(adapters),
 
@@ -94,7 +94,7 @@ async function createServices(adapters) {
 /** Resolves with the one instance for `adapters`. A call after a rejection starts a new attempt. */
 export function loadServices(adapters) {
   if (!servicesPromiseByAdapters.has(adapters)) {
-    const servicesPromise = createServices(adapters).catch((error) => {
+    const servicesPromise = createServices(addAdapterTimeouts(adapters)).catch((error) => {
       servicesPromiseByAdapters.delete(adapters);
       throw error;
     });

@@ -5,6 +5,8 @@ import { interceptAdapters } from './interceptAdapters';
 import { JOURNEY_SCENARIO, JOURNEY_STEPS, readJourneyResult } from './userJourney';
 
 const MAX_ATTEMPT_COUNT = 2;
+// A write is a separate site in each step of the journey; any other call is one site.
+const WRITE_PATTERN = /INSERT|UPDATE|DELETE|\.save/;
 const LONGEST_TIMEOUT_MS = 30000;
 
 const EXPECTED_RESULT = {
@@ -36,7 +38,7 @@ async function runJourney(fault) {
   function launchProcess() {
     let isKilled = false;
     const adapters = interceptAdapters(baseDevice, async (callName, performCall) => {
-      const site = `${stepName}: ${callName}`;
+      const site = WRITE_PATTERN.test(callName) ? `${stepName}: ${callName}` : callName;
       const isFaulty = site === fault?.site && !sites.has(site);
       sites.add(site);
       if (isFaulty && fault.kind === 'reject') throw new Error(`Injected fault at ${site}`);
@@ -60,7 +62,10 @@ async function runJourney(fault) {
     await advanceClock();
   }
 
-  device = await launchProcess();
+  const launch = launchProcess();
+  await advanceClock();
+  await recoverFromFault();
+  device ??= await launch;
   await recoverFromFault();
   for (const [name, step] of Object.entries(JOURNEY_STEPS)) {
     stepName = name;
@@ -98,11 +103,11 @@ test('loses and duplicates nothing when any one adapter call or write rejects', 
   expectResultAtEachSite('reject', allSites));
 
 test('loses and duplicates nothing when any one adapter call hangs', () => {
-  const adapterSites = allSites.filter((site) => /: (?!keyValueStore)\w+\./.test(site));
+  const adapterSites = allSites.filter((site) => site.includes('.'));
   return expectResultAtEachSite('hang', adapterSites);
 });
 
 test('loses and duplicates nothing when the process ends before any one write', () => {
-  const writeSites = allSites.filter((site) => /INSERT|UPDATE|DELETE|\.save/.test(site));
+  const writeSites = allSites.filter((site) => WRITE_PATTERN.test(site));
   return expectResultAtEachSite('kill', writeSites);
 });

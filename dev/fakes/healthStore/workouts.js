@@ -1,12 +1,10 @@
 // Workouts in fakeStore.workoutSamples. A sample is the saved workout with its `route`.
+import { HealthPermissionError } from '../../../src/domain/health/HealthPermissionError';
 
 export function createWorkoutMethods({ fakeStore, simulateCall }) {
   return {
     async saveWorkout(workout, route) {
-      if (!(await simulateCall())) {
-        const error = new Error('permissions.health must be granted to save a workout');
-        throw Object.assign(error, { code: 'PERMISSION_ERROR' });
-      }
+      if (!(await simulateCall())) throw new HealthPermissionError('write', 'workout');
       fakeStore.setState(({ workoutSamples }) => ({
         workoutSamples: [
           ...workoutSamples.filter(({ id }) => id !== workout.id),

@@ -87,14 +87,14 @@ export default function PlanWeek({ plan, week, isCurrent, getDayStatus, onOpenDa
           <Divider />
           {sessions.map(({ planDay, status, workout }) => (
             <ListRow
-              key={planDay.dayKey}
+              key={planDay.dayId}
               leading={<ExerciseThumbnail exerciseKey={workout.coverExerciseKey} sex={plan.sex} />}
               title={t('workouts.plan.day', { day: planDay.day, name: workout.name })}
               subtitle={formatWorkoutSize(workout.steps, locale)}
               trailing={<Icon {...STATUS_ICONS[status]} />}
               accessibilityHint={status === 'completed' ? t('workouts.plan.completed') : undefined}
               onPress={() => onOpenDay(planDay)}
-              testID={`plan-day-${planDay.dayKey}`}
+              testID={`plan-day-${planDay.dayId}`}
             />
           ))}
           <AppText variant="caption" color="onSurfaceVariant">

@@ -32,7 +32,7 @@ function checkAward(award) {
 
 function checkEnrollment(enrollment) {
   const { planKey, completedDays, state } = enrollment;
-  const planDayKeys = findPlan(planKey)?.days.map((day) => day.dayKey);
+  const planDayKeys = findPlan(planKey)?.days.map((day) => day.dayId);
   if (!planDayKeys) throw new Error(`planKey ${planKey} is unknown`);
   if (completedDays.some((key) => !planDayKeys.includes(key))) {
     throw new Error(`completedDays must be days of ${planKey}, received ${completedDays}`);

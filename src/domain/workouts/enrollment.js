@@ -12,7 +12,7 @@ export function countRequiredSteps(stepCount) {
 /** Returns { plan, completedCount, nextDay }. nextDay is undefined once every day is completed. */
 export function getPlanProgress({ planKey, completedDays }) {
   const plan = findPlan(planKey);
-  const remainingDays = plan.days.filter(({ dayKey }) => !completedDays.includes(dayKey));
+  const remainingDays = plan.days.filter(({ dayId }) => !completedDays.includes(dayId));
   return {
     plan,
     completedCount: plan.days.length - remainingDays.length,
@@ -21,12 +21,12 @@ export function getPlanProgress({ planKey, completedDays }) {
 }
 
 export function findLastCompletedDay({ planKey, completedDays }) {
-  return findPlan(planKey).days.find(({ dayKey }) => dayKey === completedDays.at(-1));
+  return findPlan(planKey).days.find(({ dayId }) => dayId === completedDays.at(-1));
 }
 
-/** Adds `dayKey` once, and completes the enrollment on `date` when no day remains. */
-export function completePlanDay(enrollment, dayKey, date) {
-  const completedDays = [...new Set([...enrollment.completedDays, dayKey])];
+/** Adds `dayId` once, and completes the enrollment on `date` when no day remains. */
+export function completePlanDay(enrollment, dayId, date) {
+  const completedDays = [...new Set([...enrollment.completedDays, dayId])];
   const updatedEnrollment = { ...enrollment, completedDays };
   return getPlanProgress(updatedEnrollment).nextDay
     ? updatedEnrollment

@@ -9,8 +9,8 @@ function expandPlan(definition, sex) {
   const days = weeklyLoads.flatMap((_, weekIndex) =>
     schedule.map(({ day }) => {
       const week = weekIndex + 1;
-      const dayKey = `${week}-${day}`;
-      return { week, day, dayKey, workoutId: `${key}/${dayKey}` };
+      const dayId = `${week}-${day}`;
+      return { week, day, dayId, workoutId: `${key}/${dayId}` };
     }),
   );
   return { ...definition, sex, weeks: weeklyLoads.length, days };

@@ -36,9 +36,9 @@ function PlanContent({ plan, enrollment }) {
   const progress = enrollment && getPlanProgress(enrollment);
   const nextDay = progress?.nextDay;
 
-  function getDayStatus({ dayKey }) {
-    if (enrollment?.completedDays.includes(dayKey)) return 'completed';
-    return dayKey === nextDay?.dayKey ? 'next' : 'upcoming';
+  function getDayStatus({ dayId }) {
+    if (enrollment?.completedDays.includes(dayId)) return 'completed';
+    return dayId === nextDay?.dayId ? 'next' : 'upcoming';
   }
 
   return (

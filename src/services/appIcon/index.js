@@ -1,10 +1,7 @@
 // Makes the home screen icon follow settings.iconColor, at the moments that the platform allows.
 import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { subscribeToValue } from '../subscribeToValue';
-
-const SWITCH_TIMEOUT = { milliseconds: 30000 };
 
 export function createAppIconService({ adapters, lifecycle, settings, walk }) {
   const { appIcon, logger } = adapters;
@@ -22,7 +19,7 @@ export function createAppIconService({ adapters, lifecycle, settings, walk }) {
     return enqueueSwitch(async () => {
       if (!canSwitchIcon()) return;
       try {
-        await pTimeout(appIcon.setIconColor(settings.getSettings().iconColor), SWITCH_TIMEOUT);
+        await appIcon.setIconColor(settings.getSettings().iconColor);
         store.setState({ hasSwitchError: false });
       } catch (error) {
         logger.logError('appIcon.setIconColor failed', error);

@@ -27,7 +27,7 @@ export function createBackupService(services) {
   return {
     /** Resolves when the share sheet closes. */
     async exportBackup() {
-      activity.flushLiveSteps();
+      await activity.flushLiveSteps();
       const records = await database.runTransaction(readBackupRecords);
       const text = serializeBackup(
         { settings: settings.getSettings(), ...records },
@@ -35,7 +35,7 @@ export function createBackupService(services) {
       );
       const fileName = `mamsha-backup-${lifecycle.getToday()}.json`;
       await fileSharing.shareFile({
-        uri: await pTimeout(fileSharing.writeTextFile({ fileName, text }), FILE_TIMEOUT),
+        uri: await fileSharing.writeTextFile({ fileName, text }),
         mimeType: 'application/json',
         dialogTitle: settings.getLocale().t('backup.export.title'),
       });
@@ -58,7 +58,7 @@ export function createBackupService(services) {
 
     /** Merges the `backup` of previewImport in one transaction. */
     async importBackup(backup) {
-      activity.flushLiveSteps();
+      await activity.flushLiveSteps();
       await settings.replaceSettings(
         (localSettings) => mergeBackupSettings(localSettings, backup.settings, clock.getTime()),
         async (transaction) =>
@@ -73,10 +73,7 @@ export function createBackupService(services) {
       settings.resetOnboardingState();
       try {
         await pTimeout(activity.refreshActivity(), IDLE_TIMEOUT);
-        await pTimeout(
-          Promise.all([cache.deleteValues(), fileSharing.deleteTemporaryFiles()]),
-          FILE_TIMEOUT,
-        );
+        await Promise.all([cache.deleteValues(), fileSharing.deleteTemporaryFiles()]);
         await database.runTransaction(async (transaction) => {
           await deleteAllRows(transaction);
           await settingsSync.queueCloudClear(transaction);

@@ -1,17 +1,16 @@
 // Writes the pending workouts and walks to the health store. A failed write stays pending.
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { HealthPermissionError } from '../../domain/health/HealthPermissionError';
 import {
   deletePendingHealthWrite,
   listPendingHealthWrites,
 } from '../../storage/pendingHealthWriteRepository';
 import { deleteRoutePoints, listRoutePoints } from '../../storage/routePointRepository';
+import { createCoalescedTask } from '../createCoalescedTask';
 
 export function createHealthWriteService({ adapters, database, runLogged, lifecycle }) {
   // failureById maps the id of a write whose last attempt failed to 'denied' or 'failed'.
   const store = createStore(() => ({ failureById: {} }));
-  const enqueueFlush = pLimit(1);
-  let queuedFlush = null;
 
   function setFailure(id, failure) {
     store.setState(({ failureById }) => ({ failureById: { ...failureById, [id]: failure } }));
@@ -26,21 +25,17 @@ export function createHealthWriteService({ adapters, database, runLogged, lifecy
         await deletePendingHealthWrite(transaction, workout.id);
       });
     } catch (error) {
-      setFailure(workout.id, error.code === 'PERMISSION_ERROR' ? 'denied' : 'failed');
+      setFailure(workout.id, error instanceof HealthPermissionError ? 'denied' : 'failed');
       adapters.logger.logError(`Health write failed for id ${workout.id}`, error);
     }
   }
 
-  /** Attempts every pending write once. Never rejects. Calls during a flush share one more flush. */
-  function flushPendingWrites() {
-    queuedFlush ??= enqueueFlush(() =>
-      runLogged('flushPendingWrites', async () => {
-        queuedFlush = null;
-        for (const workout of await listPendingHealthWrites(database)) await writeWorkout(workout);
-      }),
-    );
-    return queuedFlush;
-  }
+  /** Attempts every pending write once. Never rejects. */
+  const flushPendingWrites = createCoalescedTask(() =>
+    runLogged('flushPendingWrites', async () => {
+      for (const workout of await listPendingHealthWrites(database)) await writeWorkout(workout);
+    }),
+  );
 
   return {
     store,

@@ -1,12 +1,10 @@
 // Reminders to move: keeps the notifier's pending notifications equal to the upcoming slots.
-import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { getSkipInterval, listUpcomingSlots } from '../../domain/reminders/slots';
+import { createCoalescedTask } from '../createCoalescedTask';
 import { subscribeToValue } from '../subscribeToValue';
 import { createSkipCounter } from './skipCounter';
 
-const NOTIFIER_TIMEOUT = { milliseconds: 10000 };
 const MESSAGE_NAMES = ['shortWalk', 'stretch', 'goal', 'breath', 'clearMind'];
 const MINUTE_MS = 60000;
 
@@ -16,7 +14,7 @@ export function createReminderService(services) {
   // nextSlotMs is null when nothing is scheduled.
   const store = createStore(() => ({ nextSlotMs: null }));
   const skipCounter = createSkipCounter(services);
-  const enqueueTask = pLimit(1);
+  const requestSlotUpdate = createCoalescedTask(applySlots);
 
   const getChannelName = () => settings.getLocale().t('reminders.title');
   const requestPermission = () => notifier.requestPermission({ channelName: getChannelName() });
@@ -77,7 +75,7 @@ export function createReminderService(services) {
     // Steps that arrive while the task is queued must already count toward the right interval.
     refreshSlots();
     skipCounter.saveCounter();
-    return enqueueTask(() => pTimeout(applySlots(), NOTIFIER_TIMEOUT));
+    return requestSlotUpdate();
   }
 
   /** Never rejects. A failed health store read keeps the next slot. */
@@ -110,7 +108,7 @@ export function createReminderService(services) {
     store,
     requestPermission,
     updateReminder,
-    readPermissionState: () => pTimeout(notifier.permissionState(), NOTIFIER_TIMEOUT),
+    readPermissionState: notifier.permissionState,
 
     /** Resolves with false, and changes nothing, when the permission is refused. */
     async enableReminders() {

@@ -16,7 +16,7 @@ async function recordPlanDay(transaction, log, stepCount) {
   if (log.completedSteps < countRequiredSteps(stepCount))
     return { enrollment, isDayCounted: false };
 
-  const updatedEnrollment = completePlanDay(enrollment, match.planDay.dayKey, log.date);
+  const updatedEnrollment = completePlanDay(enrollment, match.planDay.dayId, log.date);
   await writePlanEnrollment(transaction, updatedEnrollment);
   return { enrollment: updatedEnrollment, isDayCounted: true };
 }

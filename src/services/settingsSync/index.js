@@ -1,26 +1,24 @@
 // Keeps the local and the cloud Settings equal. A push is due while their updatedAt values differ,
 // so a failed push needs no record of its own to be retried after a restart.
-import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { isOutdatedCopy, mergeCloudSettings } from '../../domain/settingsMerge';
 import { SETTINGS_SCHEMA, VALIDATION_OPTIONS } from '../../domain/settingsSchema';
 import { deleteDocument, readDocument, writeDocument } from '../../storage/documentRepository';
+import { createCoalescedTask } from '../createCoalescedTask';
 
 const PENDING_CLEAR_DOCUMENT = 'isCloudClearPending';
-const CLOUD_TIMEOUT = { milliseconds: 10000 };
 // With `message: false` the timeout resolves, and the pull continues behind the first frame.
 const FIRST_PULL_TIMEOUT = { milliseconds: 400, message: false };
 
 export function createSettingsSyncService({ adapters, database, lifecycle, settings }) {
   const { settingsSync, clock, logger } = adapters;
   const store = createStore(() => ({ isRetryPending: false }));
-  const enqueueSync = pLimit(1);
 
   /** Resolves with null when the cloud has no value or invalid JSON. */
   async function pullCloudValue() {
     try {
-      return await pTimeout(settingsSync.pull(), CLOUD_TIMEOUT);
+      return await settingsSync.pull();
     } catch (error) {
       if (error.name !== 'SyntaxError') throw error;
       logger.logError('Cloud settings are not JSON', error);
@@ -40,7 +38,7 @@ export function createSettingsSyncService({ adapters, database, lifecycle, setti
 
   async function exchangeSettings() {
     if (await readDocument(database, PENDING_CLEAR_DOCUMENT)) {
-      await pTimeout(settingsSync.clear(), CLOUD_TIMEOUT);
+      await settingsSync.clear();
       await deleteDocument(database, PENDING_CLEAR_DOCUMENT);
     }
 
@@ -53,22 +51,20 @@ export function createSettingsSyncService({ adapters, database, lifecycle, setti
     }
 
     if (settings.store.getState().isOnboardingComplete && !isCloudCurrent()) {
-      await pTimeout(settingsSync.push(settings.getSettings()), CLOUD_TIMEOUT);
+      await settingsSync.push(settings.getSettings());
     }
   }
 
   /** Never rejects. A failure keeps the local settings and sets isRetryPending. */
-  async function syncSettings() {
-    // A sync that is still queued will see the current state.
-    if (enqueueSync.pendingCount > 0) return;
+  const syncSettings = createCoalescedTask(async () => {
     try {
-      await enqueueSync(exchangeSettings);
+      await exchangeSettings();
       store.setState({ isRetryPending: false });
     } catch (error) {
       logger.logError('Settings sync failed', error);
       store.setState({ isRetryPending: true });
     }
-  }
+  });
 
   return {
     store,

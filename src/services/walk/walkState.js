@@ -10,6 +10,7 @@ import {
   updateActiveWalk,
 } from '../../storage/activeWalkRepository';
 import { insertRoutePoints, listRoutePoints } from '../../storage/routePointRepository';
+import { createCoalescedTask } from '../createCoalescedTask';
 
 // latestFix is unfiltered. summary is { walkLog, polyline } of the walk that has just been saved.
 const IDLE_STATE = { walk: null, polyline: EMPTY_POLYLINE, latestFix: null, summary: null };
@@ -17,7 +18,6 @@ const IDLE_STATE = { walk: null, polyline: EMPTY_POLYLINE, latestFix: null, summ
 export function createWalkState({ adapters, database, runLogged }) {
   const store = createStore(() => IDLE_STATE);
   const enqueueWrite = pLimit(1);
-  let queuedWrite = null;
   let unsavedPoints = [];
   let storedWalkId = null;
 
@@ -35,14 +35,10 @@ export function createWalkState({ adapters, database, runLogged }) {
     unsavedPoints = unsavedPoints.slice(points.length);
   }
 
-  /** Never rejects. Calls during a write share the next one, which also retries a failed write. */
-  function persistWalk() {
-    queuedWrite ??= enqueueWrite(() => {
-      queuedWrite = null;
-      return runLogged('Storing the active walk', writeWalk);
-    });
-    return queuedWrite;
-  }
+  /** Never rejects. The next call also retries a failed write. */
+  const persistWalk = createCoalescedTask(() =>
+    runLogged('Storing the active walk', () => enqueueWrite(writeWalk)),
+  );
 
   /** Publishes the result of a transition of activeWalk.js. */
   function applyTransition({ walk, points }, polyline = store.getState().polyline) {

@@ -1,5 +1,4 @@
 // Publishes the snapshot to the widgets, the watch and the cache when its content changes.
-import pTimeout from 'p-timeout';
 import { countDaysBetween } from '../../domain/dates';
 import { readCachedSnapshot, writeCachedSnapshot } from '../../storage/widgetSnapshotCache';
 import { isAccessLocked } from '../activity/healthAccess';
@@ -8,7 +7,6 @@ import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 // Keeps the first publish off the launch path and merges the store updates of one sync.
 const CHANGE_DELAY_MS = 1000;
 const LIVE_STEPS_DELAY_MS = 15000;
-const DESTINATION_TIMEOUT_MS = 3000;
 
 export function createWidgetService({ adapters, cache, runLogged, lifecycle, settings, activity }) {
   const destinations = {
@@ -46,9 +44,7 @@ export function createWidgetService({ adapters, cache, runLogged, lifecycle, set
     if (sentJsonByDestination[destinationName] === json) return;
     sentJsonByDestination[destinationName] = json;
     try {
-      await pTimeout(destinations[destinationName](snapshot), {
-        milliseconds: DESTINATION_TIMEOUT_MS,
-      });
+      await destinations[destinationName](snapshot);
     } catch (error) {
       delete sentJsonByDestination[destinationName];
       adapters.logger.logError(`Sending the snapshot to the ${destinationName} failed`, error);

@@ -9,20 +9,13 @@ import {
   SleepStageType,
 } from 'react-native-health-connect';
 import { getDayStartTime } from '../../../domain/dates';
-import { HealthPermissionError } from '../../../domain/health/HealthPermissionError';
-import { createTimeRangeFilter, hasPermission } from './client';
+import { assertPermission, createTimeRangeFilter } from './client';
 
 const RECORD_TYPES = {
   sleep: 'SleepSession',
   restingHeartRate: 'RestingHeartRate',
   weight: 'Weight',
 };
-
-async function assertPermission(accessType, type) {
-  if (!(await hasPermission(accessType, RECORD_TYPES[type]))) {
-    throw new HealthPermissionError(accessType, type);
-  }
-}
 
 async function readAllPages(recordType, range) {
   const timeRangeFilter = createTimeRangeFilter(range);
@@ -90,12 +83,12 @@ const SAMPLE_READERS = {
 
 export const bodyMethods = {
   async readSamples(type, range) {
-    await assertPermission('read', type);
+    await assertPermission('read', RECORD_TYPES[type]);
     return SAMPLE_READERS[type](range);
   },
 
   async readLatestWeight() {
-    await assertPermission('read', 'weight');
+    await assertPermission('read', RECORD_TYPES.weight);
     const { records } = await readRecords(RECORD_TYPES.weight, {
       timeRangeFilter: { operator: 'before', endTime: new Date().toISOString() },
       ascendingOrder: false,
@@ -105,7 +98,7 @@ export const bodyMethods = {
   },
 
   async saveWeight({ clientId, version, time, kg }) {
-    await assertPermission('write', 'weight');
+    await assertPermission('write', RECORD_TYPES.weight);
     await insertRecords([
       {
         recordType: RECORD_TYPES.weight,
@@ -122,7 +115,7 @@ export const bodyMethods = {
   },
 
   async deleteWeight(id) {
-    await assertPermission('write', 'weight');
+    await assertPermission('write', RECORD_TYPES.weight);
     await deleteRecordsByUuids(RECORD_TYPES.weight, [id], []);
   },
 };

@@ -1,6 +1,7 @@
 // Health Connect client initialization, permission look-up and the time range filter.
 import { getGrantedPermissions, initialize } from 'react-native-health-connect';
 import { toTimeRange } from '../../../domain/dates';
+import { HealthPermissionError } from '../../../domain/health/HealthPermissionError';
 
 let isInitialized = false;
 
@@ -16,6 +17,12 @@ export async function hasPermission(accessType, recordType) {
   return permissions.some(
     (permission) => permission.accessType === accessType && permission.recordType === recordType,
   );
+}
+
+export async function assertPermission(accessType, recordType) {
+  if (!(await hasPermission(accessType, recordType))) {
+    throw new HealthPermissionError(accessType, recordType);
+  }
 }
 
 export function createTimeRangeFilter(range) {

@@ -1,7 +1,7 @@
-// Exercise sessions and their routes. The interface is documented in healthKit/workouts.js.
+// Exercise sessions and their routes.
 import { ExerciseType, insertRecords, readRecords } from 'react-native-health-connect';
-import { createPermissionError } from '../permissionError';
-import { hasPermission, initializeClient } from './client';
+import { HealthPermissionError } from '../../../domain/health/HealthPermissionError';
+import { assertPermission, hasPermission, initializeClient } from './client';
 
 // A record replaces the one with the same clientRecordId and a lower version.
 const VERSION_WITHOUT_ROUTE = 1;
@@ -42,9 +42,12 @@ function toSessionRecord({ id, activityType, startedAt, endedAt }, route) {
 
 export const workoutMethods = {
   async saveWorkout(workout, route) {
+    await assertPermission('write', 'ExerciseSession');
     const canWriteRoute = await hasPermission('write', 'ExerciseRoute');
     await insertRecords([toSessionRecord(workout, canWriteRoute ? route : [])]);
-    if (route.length > 0 && !canWriteRoute) throw createPermissionError('ExerciseRoute');
+    if (route.length > 0 && !canWriteRoute) {
+      throw new HealthPermissionError('write', 'ExerciseRoute');
+    }
   },
 
   // The app that wrote a session receives its route with the session, without a consent dialog.

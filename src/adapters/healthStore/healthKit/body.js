@@ -1,22 +1,5 @@
-/**
- * Sleep, resting heart rate and weight in HealthKit. Times are Dates and results are unordered.
- *
- * - readSamples('sleep', range): [{ startTime, endTime, isAsleep }]. Intervals can overlap, and one
- *   that is not asleep is time in bed.
- * - readSamples('restingHeartRate', range): [{ time, bpm }]. Dates without data are absent.
- * - readSamples('weight', range): [{ id, time, kg, clientId, version, sourceName }]. clientId is
- *   null for a sample of another app, and sourceName is null when the store does not name the app.
- * - readLatestWeight(): the newest weight sample, or null.
- * - saveWeight({ clientId, version, time, kg }): inserts a sample, or atomically replaces the one
- *   with the same clientId and a lower version.
- * - deleteWeight(id): deletes one of this app's samples.
- *
- * A call without its permission rejects with HealthPermissionError, except for a HealthKit read,
- * which resolves with this app's own samples only.
- */
+// Sleep, resting heart rate and weight in HealthKit.
 import {
-  AuthorizationStatus,
-  authorizationStatusFor,
   CategoryValueSleepAnalysis,
   currentAppSource,
   deleteObjects,
@@ -26,8 +9,8 @@ import {
   saveQuantitySample,
 } from '@kingstinct/react-native-healthkit';
 import { getDayStartTime } from '../../../domain/dates';
-import { HealthPermissionError } from '../../../domain/health/HealthPermissionError';
 import { createDateFilter, SAMPLE_TYPES } from './types';
+import { assertWritePermission } from './writePermission';
 
 const NO_LIMIT = 0;
 
@@ -80,12 +63,6 @@ const SAMPLE_READERS = {
   weight: (range) => queryWeights({ limit: NO_LIMIT, filter: createDateFilter(range) }),
 };
 
-function assertWeightIsWritable() {
-  if (authorizationStatusFor(SAMPLE_TYPES.weight) !== AuthorizationStatus.sharingAuthorized) {
-    throw new HealthPermissionError('write', 'weight');
-  }
-}
-
 export const bodyMethods = {
   readSamples: (type, range) => SAMPLE_READERS[type](range),
 
@@ -95,7 +72,7 @@ export const bodyMethods = {
   },
 
   async saveWeight({ clientId, version, time, kg }) {
-    assertWeightIsWritable();
+    assertWritePermission(SAMPLE_TYPES.weight);
     const savedSample = await saveQuantitySample(SAMPLE_TYPES.weight, 'kg', kg, time, time, {
       HKMetadataKeySyncIdentifier: clientId,
       HKMetadataKeySyncVersion: version,
@@ -106,7 +83,7 @@ export const bodyMethods = {
   },
 
   async deleteWeight(id) {
-    assertWeightIsWritable();
+    assertWritePermission(SAMPLE_TYPES.weight);
     await deleteObjects(SAMPLE_TYPES.weight, { uuid: id });
   },
 };

@@ -1,32 +1,14 @@
-/**
- * Workouts and their routes. A `workout` is { id, activityType: 'walking' or 'strength', startedAt,
- * endedAt, kcal, distanceM or null }. A `route` is [{ time, latitude, longitude, accuracyM,
- * altitudeM, altitudeAccuracyM }], oldest first; the altitude fields can be null. Times are ISO strings.
- *
- * - saveWorkout(workout, route): resolves once the store has the workout and the route, which can be
- *   empty. Another call with the same `id` adds only what is missing. A write that the user has not
- *   allowed rejects with the code 'PERMISSION_ERROR'.
- * - readWorkoutRoute({ id, startedAt, endedAt }): [{ time, latitude, longitude }] of a workout that
- *   the app saved, or [] when the store has no readable route for it.
- */
+// Workouts and their routes in HealthKit.
 import {
-  AuthorizationStatus,
-  authorizationStatusFor,
   queryWorkoutSamples,
   saveWorkoutSample,
   WorkoutActivityType,
 } from '@kingstinct/react-native-healthkit';
-import { createPermissionError } from '../permissionError';
 import { SAMPLE_TYPES } from './types';
+import { assertWritePermission } from './writePermission';
 
 // Core Location treats a negative course, speed or accuracy as unknown.
 const UNKNOWN_VALUE = -1;
-
-function assertWritePermission(sampleType) {
-  if (authorizationStatusFor(sampleType) !== AuthorizationStatus.sharingAuthorized) {
-    throw createPermissionError(sampleType);
-  }
-}
 
 async function findWorkoutSample(id) {
   const [sample] = await queryWorkoutSamples({

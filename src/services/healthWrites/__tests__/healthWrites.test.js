@@ -5,7 +5,7 @@ import {
   listPendingHealthWrites,
 } from '../../../storage/pendingHealthWriteRepository';
 import { insertRoutePoints, listRoutePoints } from '../../../storage/routePointRepository';
-import { HEALTH_STORE_TIMEOUT_MS } from '../../addHealthStoreTimeout';
+import { ADAPTER_TIMEOUTS } from '../../addAdapterTimeouts';
 
 async function startWithPendingWalk(scenario) {
   const device = await startServices(scenario);
@@ -44,7 +44,7 @@ test('reports a write without permission as denied', async () => {
 test('reports a write that times out as failed', async () => {
   const { services } = await startWithPendingWalk({ healthStoreMode: 'hanging' });
   services.healthWrites.flushPendingWrites();
-  await advanceClock(HEALTH_STORE_TIMEOUT_MS);
+  await advanceClock(ADAPTER_TIMEOUTS.healthStore.timeoutMs);
   expect(services.healthWrites.store.getState().failureById).toEqual({ 'walk-1': 'failed' });
 });
 

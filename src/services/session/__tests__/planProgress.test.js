@@ -38,7 +38,7 @@ describe('a plan session of 15 steps', () => {
   test('earns the workout and plan badges when it is the last one', async () => {
     const otherDayKeys = findPlan('ramadan-male')
       .days.slice(1)
-      .map(({ dayKey }) => dayKey);
+      .map(({ dayId }) => dayId);
     const { database } = await recordPlanSession(
       createEnrollmentRows('ramadan-male', otherDayKeys),
       15,

@@ -3,7 +3,7 @@ import { createCoordinate, emitStraightWalk } from '../../../../test/walkPoints'
 import { getWalkStatus } from '../../../domain/walk/activeWalk';
 import { deleteAllRows } from '../../../storage/deleteAllRows';
 import { loadServices } from '../..';
-import { LOCATION_TIMEOUT_MS } from '../locationUpdates';
+import { ADAPTER_TIMEOUTS } from '../../addAdapterTimeouts';
 
 const getWalk = ({ services }) => services.walk.store.getState().walk;
 const isTracking = ({ controls }) => Boolean(controls.getState().isTrackingLocation);
@@ -102,7 +102,7 @@ describe('location updates', () => {
     const device = await startServices();
     device.adapters.locationTracker.startUpdates = () => new Promise(() => {});
     const assertion = expect(device.services.walk.startRecording()).rejects.toThrow('timed out');
-    await advanceClock(LOCATION_TIMEOUT_MS);
+    await advanceClock(ADAPTER_TIMEOUTS.locationTracker.timeoutMs);
     await assertion;
     expect(getWalk(device)).toBeNull();
   });

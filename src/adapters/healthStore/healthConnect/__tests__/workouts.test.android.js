@@ -5,6 +5,7 @@ import { workoutMethods } from '../workouts';
 jest.mock('react-native-health-connect', () => ({
   ExerciseType: { CALISTHENICS: 13, WALKING: 79 },
   getGrantedPermissions: jest.fn(async () => [
+    { accessType: 'write', recordType: 'ExerciseSession' },
     { accessType: 'write', recordType: 'ExerciseRoute' },
   ]),
   initialize: jest.fn(async () => true),
@@ -54,9 +55,12 @@ test('omits the points outside the session', async () => {
 });
 
 test('saves the session and then rejects when the route permission is missing', async () => {
-  HealthConnect.getGrantedPermissions.mockResolvedValueOnce([]);
+  const sessionOnly = [{ accessType: 'write', recordType: 'ExerciseSession' }];
+  HealthConnect.getGrantedPermissions
+    .mockResolvedValueOnce(sessionOnly)
+    .mockResolvedValueOnce(sessionOnly);
   await expect(workoutMethods.saveWorkout(WALKING_WORKOUT, [ROUTE_POINT])).rejects.toMatchObject({
-    code: 'PERMISSION_ERROR',
+    name: 'HealthPermissionError',
   });
   expect(getInsertedRecord()).toEqual(SESSION);
 });

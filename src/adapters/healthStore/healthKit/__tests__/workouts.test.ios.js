@@ -75,10 +75,10 @@ test('does not save a second route', async () => {
 });
 
 test.each(['HKWorkoutTypeIdentifier', 'HKWorkoutRouteTypeIdentifier'])(
-  'rejects with PERMISSION_ERROR when sharing %s is denied',
+  'rejects with HealthPermissionError when sharing %s is denied',
   async (deniedType) => {
     HealthKit.authorizationStatusFor.mockImplementation((type) => (type === deniedType ? 1 : 2));
-    await expect(saveWalk()).rejects.toMatchObject({ code: 'PERMISSION_ERROR' });
+    await expect(saveWalk()).rejects.toMatchObject({ name: 'HealthPermissionError' });
   },
 );
 
