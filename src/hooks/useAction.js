@@ -5,15 +5,15 @@ import { useLocale } from '../context/LocaleContext';
 import { useToast } from '../context/ToastContext';
 
 /**
- * Returns { run(input), isPending, error }. `options` are those of useMutation. Without `onError`,
- * a failure shows a toast.
+ * Returns { run(input), isPending, data, error }. `options` are those of useMutation. Without `onError`,
+ * a failure shows a toast. `isRepeatable` keeps every tap, for steppers and toggles.
  */
-export function useAction(performAction, options = {}) {
+export function useAction(performAction, { isRepeatable = false, ...options } = {}) {
   const { t } = useLocale();
   const showToast = useToast();
   const isRunningRef = useRef(false);
 
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, data, error } = useMutation({
     mutationFn: (input) => performAction(input),
     onError: () => showToast(t('common.actionFailed'), { isError: true }),
     ...options,
@@ -24,10 +24,10 @@ export function useAction(performAction, options = {}) {
   });
 
   function runAction(input) {
-    if (isRunningRef.current) return;
+    if (isRunningRef.current && !isRepeatable) return;
     isRunningRef.current = true;
     mutate(input);
   }
 
-  return { run: runAction, isPending, error };
+  return { run: runAction, isPending, data, error };
 }

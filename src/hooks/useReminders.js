@@ -1,9 +1,10 @@
 // The notification permission, the reminder state and the actions that change them.
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { useAction } from './useAction';
 import { useSettings } from './useSettings';
 
 export function useNotificationPermission() {
@@ -34,10 +35,11 @@ export function useReminderActions() {
   const permission = useNotificationPermission();
   const onError = () => showToast(t('reminders.updateError'), { isError: true });
 
-  // Unlike useAction, a mutation keeps a tap that arrives while the previous one is scheduling.
-  const { mutate: updateReminder } = useMutation({ mutationFn: reminders.updateReminder, onError });
-  const enableReminders = useMutation({
-    mutationFn: reminders.enableReminders,
+  const { run: updateReminder } = useAction(reminders.updateReminder, {
+    isRepeatable: true,
+    onError,
+  });
+  const enableReminders = useAction(reminders.enableReminders, {
     onError,
     onSuccess(isEnabled) {
       if (!isEnabled) showToast(t('reminders.denied.toast'), { isError: true });
@@ -50,7 +52,7 @@ export function useReminderActions() {
   return {
     updateReminder,
     toggleReminders: (isOn) =>
-      isOn ? enableReminders.mutate() : updateReminder(() => ({ enabled: false })),
+      isOn ? enableReminders.run() : updateReminder(() => ({ enabled: false })),
     isPermissionDenied: permission.data === 'denied' || wasRefused,
   };
 }

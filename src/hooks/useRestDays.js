@@ -1,9 +1,9 @@
-// Changes to the rest days. They are queued, where useAction would drop a quick second tap.
-import { useMutation } from '@tanstack/react-query';
+// Changes to the rest days.
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import { addRestDates, MAX_REST_DAY_COUNT, removeRestDates } from '../domain/history/restDays';
+import { useAction } from './useAction';
 
 /** Returns { addDates(dates), removeDates(dates) }. */
 export function useRestDays() {
@@ -22,12 +22,9 @@ export function useRestDays() {
     }
   }
 
-  const { mutate } = useMutation({
-    mutationFn: updateRestDates,
-    onError: () => showToast(t('common.actionFailed'), { isError: true }),
-  });
+  const update = useAction(updateRestDates, { isRepeatable: true });
   return {
-    addDates: (dates) => mutate({ applyChange: addRestDates, dates }),
-    removeDates: (dates) => mutate({ applyChange: removeRestDates, dates }),
+    addDates: (dates) => update.run({ applyChange: addRestDates, dates }),
+    removeDates: (dates) => update.run({ applyChange: removeRestDates, dates }),
   };
 }

@@ -1,7 +1,7 @@
 // Date and time formatting. Gregorian names come from date-fns and Hijri names from the catalogs.
 import { ar } from 'date-fns/locale/ar';
 import { enUS } from 'date-fns/locale/en-US';
-import { getDayStartTime } from '../domain/dates';
+import { getDayStartTime, getWeekday } from '../domain/dates';
 import { isolateLtr } from './bidi';
 import { padTwoDigits } from './numberFormatters';
 
@@ -11,6 +11,11 @@ export function createDateFormatters({ t, language, is24HourClock, formatDigits 
   /** `width` is 'wide', 'abbreviated' or 'narrow'. */
   function formatMonth(date, width = 'wide') {
     return localize.month(getDayStartTime(date).getMonth(), { width });
+  }
+
+  /** `weekday` is 0 for Sunday to 6 for Saturday. */
+  function formatWeekday(weekday, width = 'wide') {
+    return localize.day(weekday, { width });
   }
 
   function formatYear(date) {
@@ -33,8 +38,8 @@ export function createDateFormatters({ t, language, is24HourClock, formatDigits 
     formatYear,
     formatDayMonth,
     formatHour,
-    /** `weekday` is 0 for Sunday to 6 for Saturday. */
-    formatWeekday: (weekday, width = 'wide') => localize.day(weekday, { width }),
+    formatWeekday,
+    formatWeekdayDate: (date) => `${formatWeekday(getWeekday(date))} ${formatDayMonth(date)}`,
     formatMonthYear: (date) => `${formatMonth(date)} ${formatYear(date)}`,
     formatFullDate: (date) => `${formatDayMonth(date)} ${formatYear(date)}`,
     formatTimeOfDay: (time) => formatHour(time.getHours(), time.getMinutes()),

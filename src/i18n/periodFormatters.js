@@ -1,17 +1,18 @@
 // Names of date ranges and the wording of a change between periods. `locale` comes from getLocale.
-import { getWeekday } from '../domain/dates';
-
-export function formatWeekdayDate({ formatDayMonth, formatWeekday }, date) {
-  return `${formatWeekday(getWeekday(date))} ${formatDayMonth(date)}`;
-}
 
 /** Names the month once when both ends share it. */
-export function formatDateRange({ t, formatDayMonth, formatDigits }, { startDate, endDate }) {
-  if (startDate === endDate) return formatDayMonth(startDate);
+export function formatDateRange(
+  { t, formatDayMonth, formatDigits },
+  { startDate, endDate },
+  monthWidth,
+) {
+  if (startDate === endDate) return formatDayMonth(startDate, monthWidth);
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   return t('history.dateRange', {
-    start: isSameMonth ? formatDigits(Number(startDate.slice(8))) : formatDayMonth(startDate),
-    end: formatDayMonth(endDate),
+    start: isSameMonth
+      ? formatDigits(Number(startDate.slice(8)))
+      : formatDayMonth(startDate, monthWidth),
+    end: formatDayMonth(endDate, monthWidth),
   });
 }
 

@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { formatDateRange } from '../../i18n/periodFormatters';
 import MiniRing from '../charts/MiniRing';
 import { AppText, Card, Icon, Row } from '../common';
-import { formatChallengeDates } from './challengeText';
 import { PERIOD_STYLES } from './periodStyles';
 
 export default memo(function ChallengeResultRow({ challenge }) {
@@ -13,7 +13,8 @@ export default memo(function ChallengeResultRow({ challenge }) {
   const { t, formatMonth, formatYear } = locale;
   const { period, endDate, state, progressSteps, targetSteps } = challenge;
   const { icon, color } = PERIOD_STYLES[period];
-  const dates = period === 'month' ? formatMonth(endDate) : formatChallengeDates(challenge, locale);
+  const dates =
+    period === 'month' ? formatMonth(endDate) : formatDateRange(locale, challenge, 'abbreviated');
   const resultColor = state === 'won' ? 'green' : 'onSurfaceVariant';
 
   return (

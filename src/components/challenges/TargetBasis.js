@@ -5,8 +5,8 @@ import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
 import { getLevelIncreasePercent, PERIOD_RULES } from '../../domain/challenges/challengeTarget';
 import { countDaysBetween } from '../../domain/dates';
+import { formatDateRange } from '../../i18n/periodFormatters';
 import { AppText, Row } from '../common';
-import { formatChallengeDates } from './challengeText';
 
 function listFactors({ period, basis, basisSteps, level, startDate, endDate }, locale) {
   const { t, formatNumber, formatPercent } = locale;
@@ -46,7 +46,7 @@ export default function TargetBasis({ challenge }) {
           {locale.t('challenges.basis.title')}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {formatChallengeDates(challenge, locale)}
+          {formatDateRange(locale, challenge, 'abbreviated')}
         </AppText>
       </Row>
       <View style={styles.factors}>

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday } from '../../domain/dates';
-import { formatWeekdayDate } from '../../i18n/periodFormatters';
 import BarChart from '../charts/BarChart';
 import { AppText, Divider, ListRow } from '../common';
 
@@ -36,7 +35,7 @@ export default function PeriodChart({ period, report, stepGoal, onOpenMonth }) {
       };
     }
     return {
-      title: formatWeekdayDate(locale, startDate),
+      title: locale.formatWeekdayDate(startDate),
       subtitle: t(statistics.goalDayCount > 0 ? 'today.goalMet' : 'today.dayDetail.title'),
       value,
       onPress: () => openDay(startDate),
@@ -60,7 +59,7 @@ export default function PeriodChart({ period, report, stepGoal, onOpenMonth }) {
           icon: 'trophy',
           iconColor: 'amber',
           title: t('history.bestDay'),
-          subtitle: formatWeekdayDate(locale, bestDay.date),
+          subtitle: locale.formatWeekdayDate(bestDay.date),
           value: formatSteps(bestDay.steps),
           onPress: () => openDay(bestDay.date),
         }

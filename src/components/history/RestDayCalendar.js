@@ -7,9 +7,7 @@ import { useStyles } from '../../context/ThemeContext';
 import { addDaysToDate, getEarlierDate, getMonthRange, isDateInRange } from '../../domain/dates';
 import { getEditableRestRange } from '../../domain/history/restDays';
 import { useToday } from '../../hooks/useClock';
-import { formatWeekdayDate } from '../../i18n/periodFormatters';
-import { AppText, Card, PeriodStepper, Touchable } from '../common';
-import MonthGrid from './MonthGrid';
+import { AppText, Card, MonthGrid, PeriodStepper, Touchable } from '../common';
 
 export default function RestDayCalendar({ restDates, onToggleDate }) {
   const styles = useStyles(createStyles);
@@ -27,7 +25,7 @@ export default function RestDayCalendar({ restDates, onToggleDate }) {
       <Touchable
         role="checkbox"
         aria-checked={isRestDay}
-        label={formatWeekdayDate(locale, date)}
+        label={locale.formatWeekdayDate(date)}
         isDisabled={!isDateInRange(date, editableRange)}
         onPress={() => onToggleDate(date)}
         style={styles.day}

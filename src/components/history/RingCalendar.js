@@ -7,8 +7,7 @@ import { useDaySummary } from '../../hooks/useActivity';
 import { useToday } from '../../hooks/useClock';
 import DayButton from '../activity/DayButton';
 import MiniRing from '../charts/MiniRing';
-import { AppText, Icon } from '../common';
-import MonthGrid from './MonthGrid';
+import { AppText, Icon, MonthGrid } from '../common';
 
 const RING_SIZE = 34;
 const RING_STROKE_WIDTH = 3;

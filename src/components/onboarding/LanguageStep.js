@@ -4,9 +4,8 @@ import { sizes } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useSettingsUpdate } from '../../hooks/useSettings';
-import { AppText, BrandMark, Card, ChoiceTile, IconTile, Row } from '../common';
+import { AppText, BrandMark, Card, ChoiceTile, IconTile, Row, StarHero } from '../common';
 import OnboardingStep from './OnboardingStep';
-import StarHero from './StarHero';
 
 const LANGUAGES = ['ar', 'en'];
 const BENEFITS = [

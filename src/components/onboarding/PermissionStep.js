@@ -2,9 +2,8 @@
 import { useLocale } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/useAction';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
-import { Icon, Notice } from '../common';
+import { Icon, Notice, StarHero } from '../common';
 import OnboardingStep from './OnboardingStep';
-import StarHero from './StarHero';
 
 const APPEARANCES = {
   health: { icon: 'heart', color: 'red' },

@@ -3,8 +3,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
 import { REMINDER_END_HOURS, REMINDER_START_HOURS } from '../../domain/ramadan/ramadanPeriods';
 import { useSettings } from '../../hooks/useSettings';
-import { Card, ListRow, Notice } from '../common';
-import HourStepper from './HourStepper';
+import { Card, ListRow, Notice, StepperRow } from '../common';
+
+/** Steps `hour` through the ordered list `hours`. */
+function HourStepper({ title, hours, hour, onChange }) {
+  const { formatHour } = useLocale();
+  const index = hours.indexOf(hour);
+
+  return (
+    <StepperRow
+      title={title}
+      value={formatHour(hour)}
+      isAtMinimum={index <= 0}
+      isAtMaximum={index === hours.length - 1}
+      onStep={(direction) => onChange(hours[index + direction])}
+    />
+  );
+}
 
 export default function RamadanRemindersCard({ startHour, endHour, onChange }) {
   const { t } = useLocale();
@@ -20,13 +35,13 @@ export default function RamadanRemindersCard({ startHour, endHour, onChange }) {
         subtitle={t('ramadan.reminders.hint')}
       />
       <HourStepper
-        label={t('ramadan.reminders.start')}
+        title={t('ramadan.reminders.start')}
         hours={REMINDER_START_HOURS}
         hour={startHour}
         onChange={(hour) => onChange({ startHour: hour })}
       />
       <HourStepper
-        label={t('ramadan.reminders.end')}
+        title={t('ramadan.reminders.end')}
         hours={REMINDER_END_HOURS}
         hour={endHour}
         onChange={(hour) => onChange({ endHour: hour })}

@@ -6,7 +6,7 @@ import { REMINDER_INTERVAL_LIMITS } from '../../domain/settings';
 import { useToday } from '../../hooks/useClock';
 import { useSettings } from '../../hooks/useSettings';
 import RowGroup from '../settings/RowGroup';
-import StepperRow from './StepperRow';
+import { StepperRow } from '../common';
 
 export default function ReminderSchedule({ onChange }) {
   const { t, formatHour } = useLocale();

@@ -5,9 +5,8 @@ import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getPlanProgress } from '../../domain/workouts/enrollment';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
-import { AppText, Card, CardHeader, Icon, Notice, StatRow } from '../common';
+import { AppText, Card, CardHeader, Icon, Notice, StarHero, StatRow } from '../common';
 import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
-import StarHero from '../onboarding/StarHero';
 import PlanProgressBar from '../plans/PlanProgressBar';
 import { formatWorkoutName } from '../workouts/workoutText';
 

@@ -1,5 +1,4 @@
 // The greeting, the Gregorian and Hijri date, and the header buttons.
-import { getWeekday } from '../../domain/dates';
 import { getHijriDate } from '../../domain/hijri';
 import { useLocale } from '../../context/LocaleContext';
 import { useCurrentMinute, useToday } from '../../hooks/useClock';
@@ -12,7 +11,7 @@ function getDayPeriod(hour) {
 }
 
 export default function TodayHeader({ children }) {
-  const { t, formatDayMonth, formatHijriDayMonth, formatWeekday } = useLocale();
+  const { t, formatHijriDayMonth, formatWeekdayDate } = useLocale();
   const { hijriOffsetDays } = useSettings();
   const today = useToday();
   const hour = useCurrentMinute().getHours();
@@ -21,7 +20,7 @@ export default function TodayHeader({ children }) {
     <TabHeader
       title={t(`today.greeting.${getDayPeriod(hour)}`)}
       overline={t('common.joined', {
-        first: `${formatWeekday(getWeekday(today))} ${formatDayMonth(today)}`,
+        first: formatWeekdayDate(today),
         second: formatHijriDayMonth(getHijriDate(today, hijriOffsetDays)),
       })}
     >

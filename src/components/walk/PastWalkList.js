@@ -1,9 +1,9 @@
 // The saved walks under their totals, with a heading where a month begins.
 import { max, sum } from 'd3-array';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { Card, SectionHeader, StatRow } from '../common';
+import { Card, CardList, SectionHeader, StatRow } from '../common';
 import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
 import PastWalkRow from './PastWalkRow';
 
@@ -28,12 +28,9 @@ export default function PastWalkList({ walkLogs }) {
   }
 
   return (
-    <FlatList
+    <CardList
       data={walkLogs}
       renderItem={renderWalk}
-      windowSize={5}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={[styles.stack, styles.content]}
       ListHeaderComponent={
         <View style={styles.stack}>
           <Card latticeColor="accent">
@@ -48,5 +45,4 @@ export default function PastWalkList({ walkLogs }) {
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -4,7 +4,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { getWeekday } from '../../domain/dates';
 import { getDayPeriod } from '../../domain/walk/walkLog';
 import { AppText, Card, Icon, IconTile, Row } from '../common';
 
@@ -16,11 +15,11 @@ const PERIOD_ICONS = {
 };
 
 function PastWalkRow({ walkLog: { id, date, startedAt, distanceM, activeSec } }) {
-  const { t, formatDayMonth, formatDistance, formatWeekday } = useLocale();
+  const { t, formatDistance, formatWeekdayDate } = useLocale();
   const navigation = useNavigation();
   const period = getDayPeriod(new Date(startedAt));
   const name = t(`walk.name.${period}`);
-  const day = `${formatWeekday(getWeekday(date))} ${formatDayMonth(date)}`;
+  const day = formatWeekdayDate(date);
   const distance = formatDistance(distanceM, 2);
   const duration = t('common.minutes', { count: Math.round(activeSec / 60) });
 

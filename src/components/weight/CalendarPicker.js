@@ -9,13 +9,10 @@ import {
   addDaysToDate,
   addMonthsToDate,
   getMonthRange,
-  getWeekday,
-  getWeekRange,
   getYearRange,
   isDateInRange,
-  listDates,
 } from '../../domain/dates';
-import { AppText, Button, IconButton, Row, Touchable } from '../common';
+import { AppText, Button, IconButton, MonthGrid, Row, Touchable } from '../common';
 
 // Every page has the height of six weeks, so the arrows stay in place from page to page.
 const WEEK_COUNT = 6;
@@ -45,52 +42,33 @@ function CalendarCell({ text, isSelected, style, ...touchableProps }) {
 }
 
 function DayGrid({ pageRange, range, selectedDate, onSelect }) {
-  const { formatDigits, formatFullDate, formatWeekday } = useLocale();
-  const { startDate } = getWeekRange(pageRange.startDate);
-  const dates = listDates({ startDate, endDate: pageRange.endDate });
+  const { formatDigits, formatFullDate } = useLocale();
 
   return (
-    <View style={styles.grid}>
-      {dates.slice(0, 7).map((date) => (
-        <View key={`weekday-${date}`} aria-hidden style={[styles.day, styles.weekday]}>
-          <AppText
-            isFixedSize
-            variant="label"
-            weight="regular"
-            color="onSurfaceVariant"
-            align="center"
-          >
-            {formatWeekday(getWeekday(date), 'abbreviated')}
-          </AppText>
-        </View>
-      ))}
-      {dates.map((date) =>
-        date < pageRange.startDate ? (
-          <View key={date} style={styles.day} />
-        ) : (
-          <CalendarCell
-            key={date}
-            text={formatDigits(Number(date.slice(8)))}
-            label={formatFullDate(date)}
-            isSelected={date === selectedDate}
-            isDisabled={!isDateInRange(date, range)}
-            onPress={() => onSelect(date)}
-            style={styles.day}
-          />
-        ),
+    <MonthGrid
+      range={pageRange}
+      renderDay={(date, dayNumber) => (
+        <CalendarCell
+          text={formatDigits(dayNumber)}
+          label={formatFullDate(date)}
+          isSelected={date === selectedDate}
+          isDisabled={!isDateInRange(date, range)}
+          onPress={() => onSelect(date)}
+          style={styles.day}
+        />
       )}
-    </View>
+    />
   );
 }
 
-function MonthGrid({ pageRange, range, selectedDate, onSelect }) {
+function YearGrid({ pageRange, range, selectedDate, onSelect }) {
   const { formatMonth, formatMonthYear } = useLocale();
   const dates = Array.from({ length: 12 }, (_, index) =>
     addMonthsToDate(pageRange.startDate, index),
   );
 
   return (
-    <View style={[styles.grid, styles.monthGrid]}>
+    <View style={styles.yearGrid}>
       {dates.map((date) => (
         <CalendarCell
           key={date}
@@ -144,11 +122,13 @@ export default function CalendarPicker({ selectedDate, range, onSelect }) {
           onPress={() => setPageDate(addDaysToDate(pageRange.endDate, 1))}
         />
       </Row>
-      {isYearPage ? (
-        <MonthGrid {...gridProps} onSelect={handleMonthSelect} />
-      ) : (
-        <DayGrid {...gridProps} onSelect={onSelect} />
-      )}
+      <View style={styles.page}>
+        {isYearPage ? (
+          <YearGrid {...gridProps} onSelect={handleMonthSelect} />
+        ) : (
+          <DayGrid {...gridProps} onSelect={onSelect} />
+        )}
+      </View>
     </View>
   );
 }
@@ -156,10 +136,9 @@ export default function CalendarPicker({ selectedDate, range, onSelect }) {
 const styles = StyleSheet.create({
   calendar: { gap: spacing.md },
   title: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', height: GRID_HEIGHT },
-  monthGrid: { alignContent: 'space-around' },
+  page: { height: GRID_HEIGHT },
+  yearGrid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-around' },
   cell: { justifyContent: 'center', borderRadius: radii.tile },
-  day: { width: '14.28%', height: sizes.touchTarget },
-  weekday: { height: WEEKDAY_ROW_HEIGHT },
+  day: { height: sizes.touchTarget },
   month: { width: '33.33%', height: sizes.button },
 });

@@ -6,8 +6,15 @@ import { radii } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { BODY_AREAS, getExerciseName } from '../../domain/workouts/exercises';
 import { filterLibrary } from '../../domain/workouts/filterLibrary';
-import { AppText, ChoiceTile, EmptyState, Row, SectionHeader, TextField } from '../common';
-import CardList from './CardList';
+import {
+  AppText,
+  CardList,
+  ChoiceTile,
+  EmptyState,
+  Row,
+  SectionHeader,
+  TextField,
+} from '../common';
 
 const NO_FILTERS = { query: '', bodyArea: null, isJumpingExcluded: false };
 

@@ -2,8 +2,7 @@
 import { useMemo, useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { listSingleSessions, SESSION_CATEGORIES } from '../../domain/workouts/singleSessions';
-import { SectionHeader } from '../common';
-import CardList from './CardList';
+import { CardList, SectionHeader } from '../common';
 import DifficultyChip from './DifficultyChip';
 import ThumbnailCard from './ThumbnailCard';
 import UnfinishedSessionCard from './UnfinishedSessionCard';

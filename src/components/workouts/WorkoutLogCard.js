@@ -1,7 +1,6 @@
 // One finished session in the log.
 import { memo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
-import { getWeekday } from '../../domain/dates';
 import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
 import { toDisplayMinutes } from '../../domain/workouts/steps';
 import { Card, Chip, IconTile, ListRow, Row } from '../common';
@@ -12,7 +11,7 @@ const TILE_SIZE = 48;
 
 export default memo(function WorkoutLogCard({ log }) {
   const locale = useLocale();
-  const { t, formatDayMonth, formatTimeOfDay, formatWeekday } = locale;
+  const { t, formatTimeOfDay, formatWeekdayDate } = locale;
   const coverKey = findBundledWorkout(log.workoutId, locale.language)?.coverExerciseKey;
 
   return (
@@ -27,7 +26,7 @@ export default memo(function WorkoutLogCard({ log }) {
         }
         title={formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale)}
         subtitle={t('common.joined', {
-          first: `${formatWeekday(getWeekday(log.date))} ${formatDayMonth(log.date)}`,
+          first: formatWeekdayDate(log.date),
           second: formatTimeOfDay(new Date(log.startedAt)),
         })}
       />

@@ -1,10 +1,11 @@
 // The current weekly and monthly challenges, then past results. Results stay visible while the
 // health store is locked or unreadable.
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ActivityGate from '../../components/activity/ActivityGate';
 import ChallengeResultRow from '../../components/challenges/ChallengeResultRow';
 import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCard';
 import {
+  CardList,
   EmptyState,
   Notice,
   QueryContent,
@@ -58,7 +59,7 @@ export default function ChallengesScreen() {
     );
 
     return (
-      <FlatList
+      <CardList
         data={results}
         renderItem={({ item }) => <ChallengeResultRow challenge={item} />}
         ListHeaderComponent={header}
@@ -70,9 +71,7 @@ export default function ChallengesScreen() {
             message={t('challenges.results.emptyMessage')}
           />
         }
-        windowSize={5}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.list}
+        style={styles.list}
       />
     );
   }
@@ -93,5 +92,6 @@ export default function ChallengesScreen() {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   stack: { gap: spacing.md },
-  list: { gap: spacing.sm, paddingBottom: spacing.lg },
+  // CardList has its own gutters.
+  list: { marginHorizontal: -spacing.lg },
 });

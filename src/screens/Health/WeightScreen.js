@@ -1,7 +1,14 @@
 // The weight chart, the plan and every entry.
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Button, Card, Screen, SectionHeader, StackHeader } from '../../components/common';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Card,
+  CardList,
+  Screen,
+  SectionHeader,
+  StackHeader,
+} from '../../components/common';
 import NoWeightState from '../../components/weight/NoWeightState';
 import PlanLinkCard from '../../components/weight/PlanLinkCard';
 import WeightEntryRow from '../../components/weight/WeightEntryRow';
@@ -52,11 +59,9 @@ export default function WeightScreen() {
       header={<StackHeader title={t('health.weight.title')} />}
       footer={addButton}
     >
-      <FlatList
+      <CardList
         data={entries}
         keyExtractor={(entry) => entry.id}
-        windowSize={5}
-        showsVerticalScrollIndicator={false}
         refreshing={refresh.isPending}
         onRefresh={refresh.run}
         contentContainerStyle={styles.list}

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Card,
+  CardList,
   EmptyState,
   QueryContent,
   Screen,
@@ -12,7 +13,6 @@ import {
   StatRow,
 } from '../../components/common';
 import HealthWriteNotice from '../../components/healthWrites/HealthWriteNotice';
-import CardList from '../../components/workouts/CardList';
 import CardListSkeleton from '../../components/workouts/CardListSkeleton';
 import WorkoutLogCard from '../../components/workouts/WorkoutLogCard';
 import { useLocale } from '../../context/LocaleContext';

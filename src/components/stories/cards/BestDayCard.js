@@ -4,7 +4,6 @@ import { Circle, ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-nat
 import { SUNRISE_COLORS } from '../../../constants/stories';
 import { useLocale } from '../../../context/LocaleContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatWeekdayDate } from '../../../i18n/periodFormatters';
 import { CanvasDrawing, CanvasText, CanvasView } from '../canvas';
 import { RadialLight, StarShape } from '../shapes';
 import CardHeadline from './CardHeadline';
@@ -73,7 +72,7 @@ export default function BestDayCard({ date, steps, goalPercent }) {
       />
       <CanvasView style={styles.facts}>
         <CanvasText size={16} weight="bold" align="center">
-          {formatWeekdayDate(locale, date)}
+          {locale.formatWeekdayDate(date)}
         </CanvasText>
         <CanvasText size={14} align="center" color="onSurfaceVariant">
           {t('stories.bestDay.goalShare', { percent: locale.formatPercent(goalPercent) })}

@@ -1,7 +1,9 @@
 // A titled value between minus and plus buttons. `onStep` receives -1 or 1.
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
-import { AppText, IconButton, Row } from '../common';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
 
 export default function StepperRow({ title, subtitle, value, isAtMinimum, isAtMaximum, onStep }) {
   const { t } = useLocale();
@@ -19,7 +21,7 @@ export default function StepperRow({ title, subtitle, value, isAtMinimum, isAtMa
       <Row gap="xs" style={styles.controls}>
         <IconButton
           icon="remove"
-          label={t('reminders.schedule.decrease', { title })}
+          label={t('common.decrease', { title })}
           isDisabled={isAtMinimum}
           onPress={() => onStep(-1)}
         />
@@ -28,7 +30,7 @@ export default function StepperRow({ title, subtitle, value, isAtMinimum, isAtMa
         </AppText>
         <IconButton
           icon="add"
-          label={t('reminders.schedule.increase', { title })}
+          label={t('common.increase', { title })}
           isDisabled={isAtMaximum}
           onPress={() => onStep(1)}
         />

@@ -5,7 +5,7 @@ import { spacing } from '../../constants/theme';
 export default function CardList(listProps) {
   return (
     <FlatList
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday, getWeekRange, listDates } from '../../domain/dates';
-import { AppText } from '../common';
+import AppText from './AppText';
 
 /** Calls renderDay(date, dayNumber) for each date of `range`. dayNumber starts at 1. */
 export default function MonthGrid({ range, renderDay }) {
