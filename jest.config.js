@@ -48,6 +48,7 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   globalSetup: '<rootDir>/test/setTimeZone.js',
+  maxWorkers: '100%',
   testTimeout: 120000,
   projects: [
     {

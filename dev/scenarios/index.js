@@ -36,7 +36,8 @@ function createReturningUser(time, { installedDayCount = 120, ...healthOptions }
 
 const SCENARIO_FACTORIES = {
   'new-user': (time) => ({ ...createHealthData(time), permissions: NOT_REQUESTED }),
-  'returning-user': (time) => createReturningUser(time),
+  'returning-user': (time, { dayCount }) =>
+    createReturningUser(time, { dayCount, installedDayCount: dayCount }),
   'empty-store': () => ({ settings: {} }),
   'health-denied': (time) => ({ ...createReturningUser(time), permissions: { health: 'denied' } }),
   'slow-store': (time) => ({ ...createReturningUser(time), healthStoreMode: 'slow' }),
@@ -60,7 +61,7 @@ export function addStartTime(request) {
 
 /** Expands `name` into its data. The other fields of the request override that data. */
 export function buildScenario({ name, ...overrides }) {
-  const scenario = SCENARIO_FACTORIES[name]?.(new Date(overrides.startTime)) ?? {};
+  const scenario = SCENARIO_FACTORIES[name]?.(new Date(overrides.startTime), overrides) ?? {};
   const settings = (scenario.settings || overrides.settings) && {
     ...scenario.settings,
     ...overrides.settings,
