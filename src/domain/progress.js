@@ -1,4 +1,5 @@
 // Lifetime totals, level and streaks, derived from day summaries.
+import { getEarlierDate } from './dates';
 
 export const MAX_LEVEL = 50;
 const LEVEL_STEP_UNIT = 50000;
@@ -35,11 +36,17 @@ export function advanceStreak(streak, day) {
 }
 
 /**
- * Adds consecutive `days` to `baseProgress`. `today` breaks no streak. Passing the progress of the
- * past days as `baseProgress` makes a live update constant-time.
+ * Adds consecutive `days` to `baseProgress`. A day from `today` on, or from `syncDate` on, can
+ * still gain steps and so breaks no streak. Passing the progress of the past days as `baseProgress`
+ * makes a live update constant-time.
  */
-export function calculateProgress(days, { settings, today }, baseProgress = EMPTY_PROGRESS) {
+export function calculateProgress(
+  days,
+  { settings, today, syncDate },
+  baseProgress = EMPTY_PROGRESS,
+) {
   const progress = { ...baseProgress };
+  const firstOpenDate = getEarlierDate(today, syncDate ?? today);
   for (const day of days) {
     progress.lifetimeSteps += day.steps;
     progress.lastComputedDate = day.date;
@@ -48,7 +55,7 @@ export function calculateProgress(days, { settings, today }, baseProgress = EMPT
       progress.bestDayDate = day.date;
       progress.firstStepDate ??= day.date;
     }
-    if (isCountedDate(settings, day.date) && (day.goalMet || day.date !== today)) {
+    if (isCountedDate(settings, day.date) && (day.goalMet || day.date < firstOpenDate)) {
       progress.currentStreak = advanceStreak(progress.currentStreak, day);
       progress.bestStreak = Math.max(progress.bestStreak, progress.currentStreak);
     }

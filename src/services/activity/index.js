@@ -20,11 +20,12 @@ export function createActivityService(services) {
   const reader = createHealthReader(services);
   const healthSync = createHealthSync(services, reader);
   const liveSteps = createLiveSteps(services, reader);
-  const summaries = createSummaries(services, reader, liveSteps);
+  const summaries = createSummaries(services, { reader, healthSync, liveSteps });
 
   // Derived state also stays current in a background task, where start() is not called.
   reader.store.subscribe(summaries.updateHistory);
   lifecycle.subscribeToDate(summaries.updateHistory);
+  subscribeToValue(healthSync.store, (state) => state.syncDate, summaries.updateHistory);
   subscribeToValue(liveSteps.sensorStore, (state) => state.totalSteps, summaries.updateToday);
   settings.store.subscribe(({ isOnboardingComplete }) => {
     if (isOnboardingComplete) summaries.updateHistory();

@@ -10,10 +10,14 @@ import { calculateProgress, isCountedDate } from '../../domain/progress';
 import { hasMetricSource } from '../../domain/storedDays';
 import { writeMetDates } from '../../storage/metDateRepository';
 
-export function createSummaries({ adapters, database, lifecycle, settings }, reader, liveSteps) {
+export function createSummaries(
+  { adapters, database, lifecycle, settings },
+  { reader, healthSync, liveSteps },
+) {
   const historyStore = createStore(() => ({}));
   const todayStore = createStore(() => ({}));
-  let metGoals = {};
+  // null until the stored records are loaded.
+  let metGoals = null;
   let sources;
 
   function recordMetDates(days) {
@@ -43,7 +47,9 @@ export function createSummaries({ adapters, database, lifecycle, settings }, rea
   }
 
   function updateHistory() {
+    if (metGoals === null) return;
     const { today } = lifecycle.store.getState();
+    const { syncDate } = healthSync.store.getState();
     const storedDays = reader.getStoredDays();
     liveSteps.updateCounter(today);
     sources = {
@@ -59,7 +65,7 @@ export function createSummaries({ adapters, database, lifecycle, settings }, rea
       today,
       storedDays,
       pastDays,
-      pastProgress: calculateProgress(pastDays, { settings: sources.settings, today }),
+      pastProgress: calculateProgress(pastDays, { settings: sources.settings, today, syncDate }),
       hasStepSource: hasMetricSource(storedDays, 'steps'),
       getPastDaySummary: (date) => buildPastDaySummary(date, sources),
     });

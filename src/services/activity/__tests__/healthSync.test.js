@@ -123,6 +123,25 @@ describe('streak', () => {
     expect(getProgress(services).currentStreak).toBe(5);
   });
 
+  test('survives days that a failing store has not delivered', async () => {
+    const { services, controls } = await startServices(FIVE_DAY_STREAK);
+
+    controls.setHealthStoreMode('failing');
+    controls.setTime('2027-01-15T08:00:00');
+    await advanceClock();
+
+    expect(getProgress(services).currentStreak).toBe(5);
+  });
+
+  test('resets once the store confirms a day below stepGoal', async () => {
+    const { services, controls } = await startServices(FIVE_DAY_STREAK);
+
+    controls.setTime('2027-01-14T00:01:00');
+    await advanceClock();
+
+    expect(getProgress(services).currentStreak).toBe(0);
+  });
+
   test('survives a higher stepGoal and a cleared cache', async () => {
     const device = await startServices(FIVE_DAY_STREAK);
 
