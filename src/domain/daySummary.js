@@ -9,6 +9,13 @@ const WALKING_KCAL_PER_KG_KM = 0.5;
 const STEPS_PER_ESTIMATED_MINUTE = 155;
 const EMPTY_STORED_DAY = { steps: 0, distanceM: 0, activeKcal: 0, floors: 0 };
 
+const dateSetByRestDates = new WeakMap();
+
+function getRestDateSet(restDates) {
+  if (!dateSetByRestDates.has(restDates)) dateSetByRestDates.set(restDates, new Set(restDates));
+  return dateSetByRestDates.get(restDates);
+}
+
 export function estimateStrideM(heightCm) {
   return (heightCm ?? DEFAULT_HEIGHT_CM) * STRIDE_M_PER_HEIGHT_CM;
 }
@@ -37,7 +44,7 @@ export function buildDaySummary(date, steps, sources) {
     steps,
     stepGoal,
     goalMet: steps >= stepGoal || sources.metGoals[date] >= stepGoal,
-    isRestDay: settings.restDates.includes(date),
+    isRestDay: getRestDateSet(settings.restDates).has(date),
     walkingMinutes: measuredMinutes ?? Math.round(steps / STEPS_PER_ESTIMATED_MINUTE),
     isWalkingMinutesEstimated: measuredMinutes === null,
     distanceM,

@@ -1,8 +1,11 @@
 // The step goal that applies to a date.
+import { bisector } from 'd3-array';
 import { isDateInRange } from './dates';
 import { parseBoundedInteger } from './digits';
 
 export const STEP_GOAL_LIMITS = { min: 1000, max: 50000 };
+
+const countEntriesUntil = bisector((entry) => entry.effectiveDate).right;
 
 /** Returns null unless `text` is a valid step goal. */
 export function parseStepGoal(text) {
@@ -24,7 +27,6 @@ export function findRamadanPeriod(settings, date) {
 /** Dates before the first entry of goalHistory use the first goal. */
 export function getStepGoal(settings, date) {
   const { goalHistory } = settings;
-  const entry =
-    goalHistory.findLast(({ effectiveDate }) => effectiveDate <= date) ?? goalHistory[0];
+  const entry = goalHistory[Math.max(0, countEntriesUntil(goalHistory, date) - 1)];
   return findRamadanPeriod(settings, date)?.stepGoal ?? entry?.stepGoal ?? settings.stepGoal;
 }
