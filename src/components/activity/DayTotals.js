@@ -1,13 +1,13 @@
 // Distance, active calories and floors of one day. Estimates are labelled.
+import { memo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useDaySummary } from '../../hooks/useActivity';
 import { StatRow } from '../common';
 
 const MISSING_VALUE = '–';
 
-export default function DayTotals({ date }) {
+const TotalsRow = memo(function TotalsRow(day) {
   const { t, distanceUnit, formatDistanceValue, formatNumber } = useLocale();
-  const day = useDaySummary(date);
   const labelEstimate = (label, isEstimated) =>
     isEstimated ? t('common.estimated', { label }) : label;
 
@@ -33,6 +33,20 @@ export default function DayTotals({ date }) {
           label: t('today.floorsUnit', { count: day.floors ?? 0 }),
         },
       ]}
+    />
+  );
+});
+
+export default function DayTotals({ date }) {
+  const day = useDaySummary(date);
+
+  return (
+    <TotalsRow
+      distanceM={day.distanceM}
+      isDistanceEstimated={day.isDistanceEstimated}
+      activeKcal={day.activeKcal}
+      isActiveKcalEstimated={day.isActiveKcalEstimated}
+      floors={day.floors}
     />
   );
 }
