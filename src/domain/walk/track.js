@@ -1,11 +1,14 @@
 // Filters location fixes into a distance and route points, at a constant cost per fix. The exported
 // functions return { track, points }: the next state and the route points that became final.
+import { greatest } from 'd3-array';
 import { isFixAccurate, measureDistanceM, measureSpeedMps } from './fixes';
 
 const MIN_NOISE_RADIUS_M = 10;
 const MAX_NOISE_RADIUS_M = 30;
 const MIN_DISPLACEMENT_M = 9;
-const SMOOTHING_TIME_MS = 4000;
+const MIN_STOP_DURATION_MS = 25000;
+const MAX_STOP_RADIUS_M = 16;
+const SMOOTHING_TIME_MS = 3000;
 const MAX_WALKING_SPEED_MPS = 3;
 const MAX_RUNNING_SPEED_MPS = 7;
 const CONFIRMATION_FIX_COUNT = 3;
@@ -17,6 +20,8 @@ const EMPTY_SEGMENT = {
   anchorFix: null,
   smoothedFix: null,
   acceptedFix: null,
+  // The position between anchorFix and smoothedFix that makes the longest detour.
+  turnFix: null,
   // Consecutive fixes that are too far from acceptedFix but agree with each other.
   outlierFixes: [],
   speedMps: 0,
@@ -43,11 +48,26 @@ function isWithinNoiseRadius(firstFix, secondFix) {
   return measureDistanceM(firstFix, secondFix) < getNoiseRadiusM(firstFix, secondFix);
 }
 
-/** Leaving the start of a segment takes more evidence than continuing to move. */
-function getMinDisplacementM({ anchorFix, hasMoved }, fix) {
-  return hasMoved
-    ? Math.max(MIN_DISPLACEMENT_M, fix.accuracyM / 2)
-    : getNoiseRadiusM(anchorFix, fix);
+function isMoving({ anchorFix, smoothedFix, hasMoved }) {
+  return hasMoved && smoothedFix.timeMs - anchorFix.timeMs <= MIN_STOP_DURATION_MS;
+}
+
+/** Leaving the start of a segment or a stop takes more evidence than continuing to move. */
+function getMinDisplacementM(track, fix) {
+  if (isMoving(track)) return Math.max(MIN_DISPLACEMENT_M, fix.accuracyM / 2);
+  const noiseRadiusM = getNoiseRadiusM(track.anchorFix, fix);
+  return track.hasMoved ? Math.min(MAX_STOP_RADIUS_M, noiseRadiusM) : noiseRadiusM;
+}
+
+/** Returns how much longer the path from anchorFix to smoothedFix is through `viaFix`. */
+function measureDetourM({ anchorFix, smoothedFix }, viaFix) {
+  const pathM = measureDistanceM(anchorFix, viaFix) + measureDistanceM(viaFix, smoothedFix);
+  return pathM - measureDistanceM(anchorFix, smoothedFix);
+}
+
+/** Whether the straight line from anchorFix to smoothedFix would cut off a turnaround. */
+function hasTurned(track) {
+  return isMoving(track) && measureDetourM(track, track.turnFix) > track.turnFix.accuracyM;
 }
 
 /** A low-pass filter. Its weight follows the time between fixes, so it works at any fix rate. */
@@ -85,29 +105,36 @@ function updateTrack(previousTrack, mutateDraft) {
   return draft;
 }
 
-function moveAnchor({ track, points }, displacementM) {
-  const { anchorFix, smoothedFix } = track;
+function moveAnchor({ track, points }, fix) {
+  const { anchorFix } = track;
   if (!track.hasMoved) {
     // 1 ms early, because HealthKit stores times as floating-point seconds.
     track.segmentStarts = [...track.segmentStarts, new Date(anchorFix.timeMs - 1).toISOString()];
     points.push(toRoutePoint(anchorFix));
   }
-  points.push(toRoutePoint(smoothedFix));
-  track.speedMps = measureSpeedMps(anchorFix, smoothedFix);
+  points.push(toRoutePoint(fix));
+  track.speedMps = measureSpeedMps(anchorFix, fix);
   track.hasMoved = true;
-  track.anchorFix = smoothedFix;
-  track.anchorDistanceM += displacementM;
+  track.anchorFix = fix;
+  track.turnFix = fix;
+  track.anchorDistanceM += measureDistanceM(anchorFix, fix);
 }
 
 function acceptFix(draft, fix) {
   const { track } = draft;
+  const previousFix = track.smoothedFix ?? fix;
+  const turnCandidates = [previousFix, track.turnFix ?? fix];
   track.anchorFix ??= fix;
   track.acceptedFix = fix;
-  track.smoothedFix = smoothFix(track.smoothedFix ?? fix, fix);
+  track.smoothedFix = smoothFix(previousFix, fix);
+  track.turnFix = greatest(turnCandidates, (viaFix) => measureDetourM(track, viaFix));
   track.outlierFixes = [];
 
   const displacementM = measureDistanceM(track.anchorFix, track.smoothedFix);
-  if (displacementM >= getMinDisplacementM(track, fix)) moveAnchor(draft, displacementM);
+  if (displacementM >= getMinDisplacementM(track, fix)) {
+    if (hasTurned(track)) moveAnchor(draft, track.turnFix);
+    moveAnchor(draft, track.smoothedFix);
+  }
   if (!track.hasMoved) return;
   // Around the anchor only the farthest fix counts, so drift does not accumulate.
   const distanceM = track.anchorDistanceM + measureDistanceM(track.anchorFix, fix);
