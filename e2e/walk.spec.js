@@ -29,6 +29,18 @@ test.describe('with emitted locations', () => {
     await expect(page.getByRole('button', { name: 'Start walk' })).toBeVisible();
   });
 
+  test('a deleted walk leaves the list of past walks', async ({ page, preview }) => {
+    await emitWalk(preview, { distanceM: 400 });
+    for (const testID of ['walk-stop', 'walk-done', 'open-walk', 'walk-open-past', 'past-walk']) {
+      await page.getByTestId(testID).click();
+    }
+
+    await page.getByTestId('log-delete').click();
+    await page.getByTestId('dialog-confirm').click();
+
+    await expect(page.getByTestId('past-walks-empty')).toBeVisible();
+  });
+
   test('a pause does not count its displacement', async ({ page, preview }) => {
     await emitWalk(preview, { distanceM: 200 });
     await page.getByTestId('walk-pause').click();

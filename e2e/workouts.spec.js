@@ -71,6 +71,17 @@ test('acceptance check 6: a completed session has a log and a sample', async ({
   expect((await preview.callControl('getState')).workoutSamples).toHaveLength(1);
 });
 
+test('a deleted session leaves the log', async ({ page, preview }) => {
+  await startFirstExercise({ page, preview });
+  await advancePreviewClock(preview, 75);
+
+  for (const testID of ['summary-close', 'open-workout-log', 'log-delete', 'dialog-confirm']) {
+    await page.getByTestId(testID).click();
+  }
+
+  await expect(page.getByText('No workouts yet')).toBeVisible();
+});
+
 test('a session survives a reload', async ({ page, preview }) => {
   await startFirstExercise({ page, preview });
   await advancePreviewClock(preview, 45);

@@ -81,6 +81,7 @@ captureRecording('walk-paused', { distanceM: 1100, testIDs: ['walk-camera', 'wal
 captureRecording('walk-today-card', { distanceM: 1840, testIDs: ['walk-close'] });
 captureRecording('walk-short', { distanceM: 60, testIDs: ['walk-stop'] });
 captureRecording('walk-summary', { distanceM: 2300, testIDs: ['walk-stop'] });
+captureRecording('walk-delete', { distanceM: 400, testIDs: ['walk-stop', 'log-delete'] });
 captureRecording('walk-splits', { distanceM: 4400, testIDs: ['walk-stop', 'walk-splits'] });
 
 captureRecording('walk-access-lost', {

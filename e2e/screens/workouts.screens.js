@@ -41,6 +41,7 @@ captureWorkoutScreen('workouts-resume', [
   'workouts-plans',
 ]);
 captureWorkoutScreen('workouts-log', ['open-workout-log']);
+captureWorkoutScreen('workouts-log-delete', ['open-workout-log', 'log-delete']);
 captureWorkoutScreen('workouts-log-empty', ['open-workout-log'], { scenario: EMPTY_SCENARIO });
 captureScreen('workouts-today-card', {
   navigate: async ({ page }) => {

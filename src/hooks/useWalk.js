@@ -87,13 +87,10 @@ export function useWalkLogs() {
   });
 }
 
+/** A WalkLog never changes, so it is read once. */
 export function useWalkLog(id) {
   const { walk } = useServices();
-  return useDatabaseQuery({
-    tableNames: ['walk_logs'],
-    queryKey: ['walkLog', id],
-    queryFn: () => walk.readWalkLog(id),
-  });
+  return useQuery({ queryKey: ['walkLog', id], queryFn: () => walk.readWalkLog(id), gcTime: 0 });
 }
 
 export function useWalkPolyline(walkLog) {

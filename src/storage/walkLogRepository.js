@@ -33,3 +33,7 @@ export function toWalkLogRow({ areStepsEstimated, splitTimes, segmentStarts, ...
 export function insertWalkLog(database, walkLog) {
   return database.insertRows('walk_logs', [toWalkLogRow(walkLog)]);
 }
+
+export function deleteWalkLog(database, id) {
+  return database.runStatement('DELETE FROM walk_logs WHERE id = ?', [id]);
+}

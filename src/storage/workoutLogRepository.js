@@ -17,3 +17,7 @@ export async function readLastWorkoutDate(database, workoutId) {
 export function insertWorkoutLog(database, log) {
   return database.insertRows('workout_logs', [log], { onConflict: 'IGNORE' });
 }
+
+export function deleteWorkoutLog(database, id) {
+  return database.runStatement('DELETE FROM workout_logs WHERE id = ?', [id]);
+}

@@ -1,9 +1,11 @@
 // One finished session in the log.
 import { memo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
 import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
 import { toDisplayMinutes } from '../../domain/workouts/steps';
 import { Card, Chip, IconTile, ListRow, Row } from '../common';
+import DeleteLogButton from '../healthWrites/DeleteLogButton';
 import ExerciseThumbnail from './ExerciseThumbnail';
 import { formatWorkoutName } from './workoutText';
 
@@ -12,10 +14,12 @@ const TILE_SIZE = 48;
 export default memo(function WorkoutLogCard({ log }) {
   const locale = useLocale();
   const { t, formatTimeOfDay, formatWeekdayDate } = locale;
+  const { workouts } = useServices();
+  const name = formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale);
   const coverKey = findBundledWorkout(log.workoutId, locale.language)?.coverExerciseKey;
 
   return (
-    <Card accessible testID="workout-log-row">
+    <Card testID="workout-log-row">
       <ListRow
         leading={
           coverKey ? (
@@ -24,13 +28,20 @@ export default memo(function WorkoutLogCard({ log }) {
             <IconTile icon="barbell" size={TILE_SIZE} />
           )
         }
-        title={formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale)}
+        title={name}
         subtitle={t('common.joined', {
           first: formatWeekdayDate(log.date),
           second: formatTimeOfDay(new Date(log.startedAt)),
         })}
+        trailing={
+          <DeleteLogButton
+            label={t('workouts.log.delete')}
+            title={t('workouts.log.deleteTitle', { name })}
+            deleteLog={() => workouts.deleteWorkoutLog(log.id)}
+          />
+        }
       />
-      <Row isWrapping>
+      <Row accessible isWrapping>
         <Chip
           icon="time-outline"
           label={t('common.minutes', { count: toDisplayMinutes(log.activeSec) })}

@@ -11,14 +11,14 @@ import { useWalkLog } from '../../hooks/useWalk';
 
 const TOTALS_HEIGHT = 230;
 
-export default function WalkDetailScreen({ route }) {
+export default function WalkDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useLocale();
   const query = useWalkLog(id);
   const isWritePending = useHealthWriteState(id) !== 'saved';
 
   const header = query.data ? (
-    <WalkHeader walkLog={query.data} />
+    <WalkHeader walkLog={query.data} onBack={navigation.goBack} />
   ) : (
     <StackHeader title={t('walk.past.title')} />
   );

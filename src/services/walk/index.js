@@ -10,9 +10,17 @@ import {
 } from '../../domain/walk/activeWalk';
 import { EMPTY_POLYLINE, extendPolyline } from '../../domain/walk/polyline';
 import { buildWalkLog } from '../../domain/walk/walkLog';
-import { insertPendingHealthWrite } from '../../storage/pendingHealthWriteRepository';
+import {
+  deletePendingHealthWrite,
+  insertPendingHealthWrite,
+} from '../../storage/pendingHealthWriteRepository';
 import { deleteRoutePoints, listRoutePoints } from '../../storage/routePointRepository';
-import { insertWalkLog, listWalkLogs, readWalkLog } from '../../storage/walkLogRepository';
+import {
+  deleteWalkLog,
+  insertWalkLog,
+  listWalkLogs,
+  readWalkLog,
+} from '../../storage/walkLogRepository';
 import { subscribeToValue } from '../subscribeToValue';
 import { createLocationUpdates } from './locationUpdates';
 import { createWalkState } from './walkState';
@@ -119,6 +127,14 @@ export function createWalkService(services) {
     dismissSummary: () => store.setState({ summary: null }),
     listWalkLogs: () => listWalkLogs(database),
     readWalkLog: (id) => readWalkLog(database, id),
+
+    /** Also cancels a pending write. A copy that the health store already has is kept. */
+    deleteWalkLog: (id) =>
+      database.runTransaction(async (transaction) => {
+        await deleteWalkLog(transaction, id);
+        await deleteRoutePoints(transaction, id);
+        await deletePendingHealthWrite(transaction, id);
+      }),
 
     /** Reads the route from SQLite while its write is pending, and from the health store after. */
     async readPolyline(walkLog) {

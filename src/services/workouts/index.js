@@ -8,12 +8,17 @@ import {
   listCustomWorkouts,
   writeCustomWorkout,
 } from '../../storage/customWorkoutRepository';
+import { deletePendingHealthWrite } from '../../storage/pendingHealthWriteRepository';
 import {
   abandonActiveEnrollment,
   listPlanEnrollments,
   writePlanEnrollment,
 } from '../../storage/planEnrollmentRepository';
-import { listWorkoutLogs, readLastWorkoutDate } from '../../storage/workoutLogRepository';
+import {
+  deleteWorkoutLog,
+  listWorkoutLogs,
+  readLastWorkoutDate,
+} from '../../storage/workoutLogRepository';
 
 export function createWorkoutService({ adapters, database, lifecycle, settings }) {
   /** Creates the workout, or replaces the one with `id`. Rejects an invalid workout. */
@@ -34,6 +39,13 @@ export function createWorkoutService({ adapters, database, lifecycle, settings }
     listCustomWorkouts: () => listCustomWorkouts(database),
     deleteCustomWorkout: (id) => deleteCustomWorkout(database, id),
     listWorkoutLogs: () => listWorkoutLogs(database),
+
+    /** Also cancels a pending write. Plan progress and the health store's copy are kept. */
+    deleteWorkoutLog: (id) =>
+      database.runTransaction(async (transaction) => {
+        await deleteWorkoutLog(transaction, id);
+        await deletePendingHealthWrite(transaction, id);
+      }),
 
     duplicateCustomWorkout({ name, steps }) {
       const suffix = settings.getLocale().t('workouts.custom.copySuffix');

@@ -63,6 +63,32 @@ describe('saving', () => {
   });
 });
 
+describe('deleteWalkLog', () => {
+  async function saveAndDeleteWalk(scenario) {
+    const device = await recordWalk(400, scenario);
+    await device.services.walk.deleteWalkLog((await saveWalk(device)).id);
+    await advanceClock();
+    return device;
+  }
+
+  test('leaves no row of a walk whose write is pending', async () => {
+    const { services } = await saveAndDeleteWalk({ healthStoreMode: 'failing' });
+    const rows = await services.database.selectRows(`
+      SELECT id FROM walk_logs
+      UNION SELECT id FROM pending_health_writes
+      UNION SELECT walk_id FROM route_points
+    `);
+    expect(rows).toEqual([]);
+  });
+
+  test('keeps the badge that the walk earned', async () => {
+    const { services } = await saveAndDeleteWalk();
+    expect(await services.database.selectRows('SELECT id FROM badge_awards')).toEqual([
+      { id: 'walks-1' },
+    ]);
+  });
+});
+
 describe('location updates', () => {
   test.each(['pauseRecording', 'stopWalk', 'saveWalk', 'discardWalk'])(
     'stop after %s',

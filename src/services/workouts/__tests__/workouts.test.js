@@ -47,6 +47,17 @@ test('a log keeps the name of a deleted workout', async () => {
   expect(await services.workouts.listWorkoutLogs()).toMatchObject([{ workoutName: 'Evening' }]);
 });
 
+test('deleting a log cancels its pending health store write', async () => {
+  const { services } = await startServices({ healthStoreMode: 'failing' });
+  await services.session.startSession(TIMED_WORKOUT);
+  await advanceClock(85000);
+  const [log] = await services.workouts.listWorkoutLogs();
+
+  await services.workouts.deleteWorkoutLog(log.id);
+
+  expect(await services.healthWrites.listPendingWrites()).toEqual([]);
+});
+
 test('starting a plan abandons the active one', async () => {
   const workouts = await startWorkoutService(createEnrollmentRows('beginner-male', ['1-1']));
 
