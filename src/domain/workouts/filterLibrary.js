@@ -1,9 +1,12 @@
-// Library search over both languages' names and the colloquial keywords.
+// Library search over both languages' names, the colloquial keywords and the body area.
+import KEYWORDS_BY_AREA from '../../data/bodyAreaKeywords.json';
 import { EXERCISE_LIBRARY } from './exercises';
 
 // Diacritics, tatweel, the standalone hamza, direction marks, hyphens and apostrophes.
 const IGNORED_CHARACTERS = /[\u064B-\u065F\u0670\u0640\u0621\u061C\u200B-\u200F'’-]/g;
 const DEFINITE_ARTICLE_PATTERN = /^ال(?=..)/;
+const ENGLISH_PLURAL_PATTERN = /(?<=..)e?s$/;
+const STOP_WORD_PATTERN = /(ال)?تما?رين|exercises?/g;
 
 function normalizeSpelling(text) {
   return text
@@ -19,13 +22,16 @@ function normalizeSpelling(text) {
 /** Returns the exercises that contain every word of `query`. A null `bodyArea` means all areas. */
 export function filterLibrary({ query = '', bodyArea = null, isJumpingExcluded = false }) {
   const words = normalizeSpelling(query)
+    .replace(STOP_WORD_PATTERN, '')
     .split(/\s+/)
-    .map((word) => word.replace(DEFINITE_ARTICLE_PATTERN, ''));
+    .map((word) => word.replace(DEFINITE_ARTICLE_PATTERN, '').replace(ENGLISH_PLURAL_PATTERN, ''));
 
   return EXERCISE_LIBRARY.filter((exercise) => {
     if (bodyArea && exercise.bodyArea !== bodyArea) return false;
     if (isJumpingExcluded && exercise.hasJumping) return false;
-    const text = normalizeSpelling(`${exercise.nameAr} ${exercise.nameEn} ${exercise.keywords}`);
+    const { nameAr, nameEn, keywords } = exercise;
+    const areaKeywords = KEYWORDS_BY_AREA[exercise.bodyArea];
+    const text = normalizeSpelling(`${nameAr} ${nameEn} ${keywords} ${areaKeywords}`);
     return words.every((word) => text.includes(word));
   });
 }

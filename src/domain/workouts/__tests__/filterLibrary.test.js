@@ -17,6 +17,8 @@ test.each([
   ['word order and spaces', '  جانبي   بلانك ', 'side-plank'],
   ['case and hyphens', 'PIKE PUSHUP', 'pike-push-up'],
   ['a straight apostrophe', "child's", 'child-pose'],
+  ['an English plural', 'reverse crunches', 'reverse-crunch'],
+  ['the word for exercise', 'تمرين الكوبرا', 'cobra-stretch'],
 ])('ignores %s', (_, query, expectedKey) => {
   expect(listMatchingKeys({ query })).toEqual([expectedKey]);
 });
@@ -27,6 +29,13 @@ test('matches a colloquial keyword', () => {
     'reverse-lunge',
     'side-lunge',
   ]);
+});
+
+test.each([
+  ['تمارين البطن', 12],
+  ['warm up', 10],
+])('matches the body area in "%s"', (query, expectedCount) => {
+  expect(listMatchingKeys({ query })).toHaveLength(expectedCount);
 });
 
 test('combines the query with bodyArea', () => {
