@@ -24,6 +24,7 @@ const INITIAL_STATUS = {
 export function createHealthSync({ adapters, cache, lifecycle, settings }, reader) {
   const store = createStore(() => INITIAL_STATUS);
   let abortController = new AbortController();
+  let latestSync;
   let failureCount = 0;
   let minutesSinceRead = 0;
 
@@ -73,8 +74,7 @@ export function createHealthSync({ adapters, cache, lifecycle, settings }, reade
     await updateCachedStatus({ isImporting: false, importDate, syncDate: today });
   }
 
-  /** Brings the cache up to date and cancels a sync in progress. A failure sets hasSyncError. */
-  async function syncHealthStore() {
+  async function runSync() {
     const today = lifecycle.getToday();
     abortController.abort();
     abortController = new AbortController();
@@ -93,6 +93,19 @@ export function createHealthSync({ adapters, cache, lifecycle, settings }, reade
       failureCount = 0;
     } catch (error) {
       if (!signal.aborted) handleReadError(error);
+    }
+  }
+
+  /**
+   * Brings the cache up to date; a failure sets hasSyncError. It cancels a sync in progress, whose
+   * caller then waits for this one.
+   */
+  async function syncHealthStore() {
+    latestSync = runSync();
+    let awaitedSync;
+    while (awaitedSync !== latestSync) {
+      awaitedSync = latestSync;
+      await awaitedSync;
     }
   }
 

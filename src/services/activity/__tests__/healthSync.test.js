@@ -43,6 +43,17 @@ describe('totals', () => {
     expect(services.activity.getDaySummary('2027-01-13').steps).toBe(300);
   });
 
+  test('resolves a cancelled sync only when its replacement has finished', async () => {
+    const { services, controls } = await startServices(FIVE_DAY_STREAK);
+    controls.addStepSamples(createSamplesByDate({ '2027-01-13': 300 }));
+
+    const cancelledSync = services.activity.refreshInBackground();
+    services.activity.refreshActivity();
+    await cancelledSync;
+
+    expect(services.activity.getDaySummary('2027-01-13').steps).toBe(300);
+  });
+
   test('reads the days of an absence longer than 30 days', async () => {
     const { services, controls } = await startServices(FIVE_DAY_STREAK);
 
