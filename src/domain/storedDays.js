@@ -3,7 +3,7 @@
 // step total at the time walkingMinutes was measured.
 import { listDates } from './dates';
 
-export const DAILY_METRICS = ['steps', 'distanceM', 'activeKcal', 'floors'];
+const DAILY_METRICS = ['steps', 'distanceM', 'activeKcal', 'floors'];
 
 /**
  * Returns the entries of `range` that differ from `storedDays`. `totalsByMetric` maps each metric

@@ -3,7 +3,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
-import { isDateInRange, listDates } from '../domain/dates';
 import { selectActivityState } from '../services/activity/healthAccess';
 
 export function useActivityStatus(selectValue) {
@@ -28,23 +27,12 @@ export function useProgress(selectValue) {
   return useStore(useServices().activity.todayStore, (state) => selectValue(state.progress));
 }
 
-/** Returns a DaySummary for every date of a range. Live when the range contains today. */
-export function useDaySummaries({ startDate, endDate }) {
-  const getPastDaySummary = useActivityHistory((history) => history.getPastDaySummary);
-  const liveSummary = useStore(useServices().activity.todayStore, ({ summary }) =>
-    isDateInRange(summary.date, { startDate, endDate }) ? summary : null,
-  );
-  const days = useMemo(
-    () => listDates({ startDate, endDate }).map(getPastDaySummary),
-    [startDate, endDate, getPastDaySummary],
-  );
-  return useMemo(
-    () => days.map((day) => (day.date === liveSummary?.date ? liveSummary : day)),
-    [days, liveSummary],
-  );
-}
-
 /** Live when `date` is today. */
 export function useDaySummary(date) {
-  return useDaySummaries({ startDate: date, endDate: date })[0];
+  const getPastDaySummary = useActivityHistory((history) => history.getPastDaySummary);
+  const liveSummary = useStore(useServices().activity.todayStore, ({ summary }) =>
+    summary.date === date ? summary : null,
+  );
+  const pastSummary = useMemo(() => getPastDaySummary(date), [date, getPastDaySummary]);
+  return liveSummary ?? pastSummary;
 }
