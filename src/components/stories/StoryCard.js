@@ -4,6 +4,7 @@ import { CanvasView } from './canvas';
 import BadgesCard from './cards/BadgesCard';
 import BestDayCard from './cards/BestDayCard';
 import BestMonthCard from './cards/BestMonthCard';
+import BestWeekCard from './cards/BestWeekCard';
 import BestWeekdayCard from './cards/BestWeekdayCard';
 import ClosingCard from './cards/ClosingCard';
 import DistanceCard from './cards/DistanceCard';
@@ -23,6 +24,7 @@ const CARD_TYPES = {
   weekStreak: { Content: WeekStreakCard, hue: 'orange' },
   yearTotal: { Content: YearTotalCard, hue: 'green' },
   bestMonth: { Content: BestMonthCard, hue: 'purple' },
+  bestWeek: { Content: BestWeekCard, hue: 'teal' },
   bestWeekday: { Content: BestWeekdayCard, hue: 'teal' },
   yearStreak: { Content: YearStreakCard, hue: 'orange' },
   ramadan: { Content: RamadanCard, hue: 'navy' },

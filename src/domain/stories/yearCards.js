@@ -1,5 +1,5 @@
 // The cards of a Year Story, in order. `sources` is described in commonCards.js.
-import { greatest, mean } from 'd3-array';
+import { greatest, group, mean, sum } from 'd3-array';
 import { getWeekday, getWeekRange, isDateInRange, listDates } from '../dates';
 import { addTodayToSummary, selectRecordedDays, summarizeRange } from '../history/periodReport';
 import { advanceStreak, calculateLevel, isCountedDate } from '../progress';
@@ -32,6 +32,22 @@ function buildBestMonthCard({ report }) {
     steps: statistics.totalSteps,
   }));
   return { type: 'bestMonth', months, bestMonth: greatest(months, (month) => month.steps) };
+}
+
+// A week that crosses New Year counts only its days within the year.
+function buildBestWeekCard({ yearDays }) {
+  const sumSteps = (days) => sum(days, (day) => day.steps);
+  const daysByWeek = group(yearDays, ({ date }) => getWeekRange(date).startDate);
+  const weekDays = greatest(daysByWeek.values(), sumSteps);
+  const range = { startDate: weekDays[0].date, endDate: weekDays.at(-1).date };
+  return {
+    type: 'bestWeek',
+    totalSteps: sumSteps(weekDays),
+    range,
+    days: listDates(getWeekRange(range.startDate)).map(
+      (date) => weekDays.find((day) => day.date === date) ?? { date, steps: 0, goalMet: false },
+    ),
+  };
 }
 
 // Every weekday needs a completed day before the weekdays can be compared.
@@ -109,6 +125,7 @@ export function buildYearCards(baseSources) {
     buildTotalCard(sources),
     buildDistanceCard(sources),
     buildBestMonthCard(sources),
+    buildBestWeekCard(sources),
     buildBestDayCard(sources),
     buildBestWeekdayCard(sources),
     buildStreakCard(sources),

@@ -1,48 +1,11 @@
-// The seven days as columns. A day that met its goal is solid and has a check mark.
-import { max } from 'd3-array';
-import { addOpacity } from '../../../constants/theme';
+// The daily average of a week, above its seven days.
 import { useLocale } from '../../../context/LocaleContext';
-import { useTheme } from '../../../context/ThemeContext';
-import { getWeekday } from '../../../domain/dates';
-import { CanvasIcon, CanvasText, CanvasView } from '../canvas';
+import { CanvasText } from '../canvas';
 import CardHeadline from './CardHeadline';
-
-const COLUMN_HEIGHT = 256;
-const COLUMN_WIDTH = 36;
-
-function DayColumn({ day: { date, steps, goalMet }, maxSteps }) {
-  const { colors } = useTheme();
-  const { formatNumber, formatWeekday } = useLocale();
-  const fillStyle = {
-    ...styles.fill,
-    height: Math.max(goalMet ? COLUMN_WIDTH : 0, (COLUMN_HEIGHT * steps) / maxSteps),
-    backgroundColor: addOpacity(colors.accent, goalMet ? 1 : 0.4),
-  };
-
-  return (
-    <CanvasView style={styles.day}>
-      <CanvasView style={{ ...styles.column, backgroundColor: colors.surface }}>
-        <CanvasView style={fillStyle}>
-          {goalMet && (
-            <CanvasView style={styles.check}>
-              <CanvasIcon name="checkmark-circle" size={28} color="onAccent" />
-            </CanvasView>
-          )}
-        </CanvasView>
-      </CanvasView>
-      <CanvasText size={13} weight="bold">
-        {formatWeekday(getWeekday(date), 'abbreviated')}
-      </CanvasText>
-      <CanvasText size={11} color="onSurfaceVariant">
-        {steps > 0 ? formatNumber(steps) : '–'}
-      </CanvasText>
-    </CanvasView>
-  );
-}
+import WeekColumns from './WeekColumns';
 
 export default function SevenDaysCard({ averageSteps, goalDayCount, days }) {
   const { t, formatNumber } = useLocale();
-  const maxSteps = max(days, (day) => day.steps);
 
   return (
     <>
@@ -51,11 +14,7 @@ export default function SevenDaysCard({ averageSteps, goalDayCount, days }) {
         value={formatNumber(averageSteps)}
         unit={t('stories.units.steps', { count: averageSteps })}
       />
-      <CanvasView style={styles.days}>
-        {days.map((day) => (
-          <DayColumn key={day.date} day={day} maxSteps={maxSteps} />
-        ))}
-      </CanvasView>
+      <WeekColumns days={days} />
       <CanvasText size={18} weight="bold" align="center">
         {goalDayCount > 0
           ? t('stories.goalDays', { count: goalDayCount })
@@ -64,18 +23,3 @@ export default function SevenDaysCard({ averageSteps, goalDayCount, days }) {
     </>
   );
 }
-
-const styles = {
-  days: { flexDirection: 'row', marginHorizontal: -4 },
-  day: { flex: 1, alignItems: 'center' },
-  column: {
-    justifyContent: 'flex-end',
-    width: COLUMN_WIDTH,
-    height: COLUMN_HEIGHT,
-    marginBottom: 8,
-    borderRadius: COLUMN_WIDTH / 2,
-    overflow: 'hidden',
-  },
-  fill: { alignItems: 'center', borderRadius: COLUMN_WIDTH / 2 },
-  check: { marginTop: 3 },
-};

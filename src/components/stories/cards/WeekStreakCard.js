@@ -2,7 +2,15 @@
 import { useLocale } from '../../../context/LocaleContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { ProgressBar } from '../../common';
-import { CanvasIcon, CanvasText, CanvasView, useCanvasScale } from '../canvas';
+import {
+  CanvasDrawing,
+  CanvasIcon,
+  CanvasOverlay,
+  CanvasText,
+  CanvasView,
+  useCanvasScale,
+} from '../canvas';
+import { RadialLight } from '../shapes';
 import CardHeadline from './CardHeadline';
 import FlameDrawing from './FlameDrawing';
 
@@ -20,9 +28,9 @@ function ChallengePanel({ challenge }) {
   return (
     <CanvasView style={{ ...styles.panel, backgroundColor: colors.surface }}>
       <CanvasView style={styles.panelHeader}>
-        <CanvasIcon name={isWon ? 'trophy' : 'flag'} size={20} color="accent" />
+        <CanvasIcon name="trophy" size={20} color="accent" />
         <CanvasText weight="bold" style={styles.panelTitle}>
-          {t(isWon ? 'stories.weekStreak.challengeWon' : 'stories.weekStreak.challenge')}
+          {t(isWon ? 'stories.weekStreak.challengeWon' : 'challenges.periods.week')}
         </CanvasText>
         <CanvasText weight="extraBold" color="accent">
           {formatPercent(percent)}
@@ -30,11 +38,23 @@ function ChallengePanel({ challenge }) {
       </CanvasView>
       <ProgressBar progress={percent / 100} height={10 * scale} />
       <CanvasText size={14} color="onSurfaceVariant">
-        {t('history.fraction', {
-          part: challenge.progressSteps,
-          total: t('common.steps', { count: challenge.targetSteps }),
-        })}
+        {t('challenges.steps', { steps: challenge.progressSteps, target: challenge.targetSteps })}
       </CanvasText>
+    </CanvasView>
+  );
+}
+
+function TrophyDrawing() {
+  const { colors } = useTheme();
+
+  return (
+    <CanvasView style={styles.drawing}>
+      <CanvasDrawing width={240} height={240}>
+        <RadialLight hasBeams center={[120, 120]} radius={120} color={colors.gold} opacity={0.5} />
+      </CanvasDrawing>
+      <CanvasOverlay>
+        <CanvasIcon name="trophy" size={140} color="gold" />
+      </CanvasOverlay>
     </CanvasView>
   );
 }
@@ -57,7 +77,11 @@ export default function WeekStreakCard({ streak, challenge }) {
   return (
     <>
       <CanvasView style={styles.streak}>
-        <FlameDrawing size={challenge ? 240 : 312} style={styles.flame} />
+        {streak > 0 ? (
+          <FlameDrawing size={challenge ? 240 : 312} style={styles.drawing} />
+        ) : (
+          <TrophyDrawing />
+        )}
         <CardHeadline align="center" {...headline} />
       </CanvasView>
       {challenge && <ChallengePanel challenge={challenge} />}
@@ -67,7 +91,7 @@ export default function WeekStreakCard({ streak, challenge }) {
 
 const styles = {
   streak: { flex: 1, justifyContent: 'center', paddingBottom: 20 },
-  flame: { alignSelf: 'center' },
+  drawing: { alignSelf: 'center' },
   panel: { gap: 10, padding: 16, borderRadius: 20 },
   panelHeader: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   panelTitle: { flex: 1 },

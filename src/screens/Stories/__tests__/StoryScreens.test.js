@@ -50,7 +50,7 @@ describe('viewer', () => {
       }),
     );
 
-    expect(screen.getByLabelText('Card 2 of 7')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Card 2 of 8')).toBeOnTheScreen();
   });
 
   test('the period picker opens another year', async () => {

@@ -108,15 +108,15 @@ describe('Week Review', () => {
 });
 
 describe('Year Story', () => {
-  test('has seven cards for steps alone', async () => {
-    const cards = await readYearCards({ '2026-12-01': 500 });
+  test('has seven cards for a single day of steps', async () => {
+    const cards = await readYearCards({ '2026-12-31': 500 });
 
     expect(Object.keys(cards)).toEqual([
       'yearTotal',
       'distance',
       'bestMonth',
+      'bestWeek',
       'bestDay',
-      'bestWeekday',
       'level',
       'summary',
     ]);
@@ -132,6 +132,21 @@ describe('Year Story', () => {
     const cards = await readYearCards({ '2026-11-01': 600, '2026-11-02': 600, '2026-12-01': 900 });
 
     expect(cards.bestMonth.bestMonth).toEqual({ date: '2026-11-01', steps: 1200 });
+  });
+
+  test('the best week runs from Saturday to Friday', async () => {
+    const cards = await readYearCards({ '2026-12-04': 900, '2026-12-05': 600, '2026-12-11': 600 });
+
+    expect(cards.bestWeek).toMatchObject({
+      totalSteps: 1200,
+      range: { startDate: '2026-12-05', endDate: '2026-12-11' },
+    });
+  });
+
+  test('the best week excludes its days in the next year', async () => {
+    const cards = await readYearCards({ '2026-12-31': 600, '2027-01-01': 900 });
+
+    expect(cards.bestWeek.totalSteps).toBe(600);
   });
 
   test('the best weekday is the one with the highest average', async () => {
