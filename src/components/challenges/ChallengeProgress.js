@@ -6,6 +6,7 @@ import {
   calculateRequiredDailySteps,
   countRemainingDays,
 } from '../../domain/challenges/challengeTarget';
+import { useDaySummary } from '../../hooks/useActivity';
 import { useChallengeSteps } from '../../hooks/useChallenges';
 import { useToday } from '../../hooks/useClock';
 import { AppText, CardHeader, ProgressBar, Row } from '../common';
@@ -15,8 +16,18 @@ function LiveProgress({ challenge, remainingDayCount, isCompact, targetTestID })
   const { t, formatNumber, formatPercent } = useLocale();
   const { targetSteps } = challenge;
   const steps = useChallengeSteps(challenge);
-  const dailySteps = calculateRequiredDailySteps(targetSteps - steps, remainingDayCount);
-  const isReached = steps >= targetSteps;
+  const todaySteps = useDaySummary(useToday()).steps;
+  const remainingSteps = targetSteps - steps;
+  const isReached = remainingSteps <= 0;
+
+  function formatRequirement() {
+    if (isReached) return t('challenges.reached');
+    if (remainingDayCount === 1) {
+      return t('challenges.requiredToday', { steps: t('common.steps', { count: remainingSteps }) });
+    }
+    const count = calculateRequiredDailySteps({ remainingSteps, todaySteps, remainingDayCount });
+    return t('challenges.requiredDaily', { steps: t('common.steps', { count }) });
+  }
 
   return (
     <View style={styles.progress}>
@@ -36,11 +47,7 @@ function LiveProgress({ challenge, remainingDayCount, isCompact, targetTestID })
       </Row>
       <ProgressBar progress={steps / targetSteps} height={isCompact ? 6 : 10} />
       <AppText variant="caption" color={isReached ? 'accent' : 'onSurfaceVariant'}>
-        {isReached
-          ? t('challenges.reached')
-          : t(remainingDayCount === 1 ? 'challenges.requiredToday' : 'challenges.requiredDaily', {
-              steps: t('common.steps', { count: dailySteps }),
-            })}
+        {formatRequirement()}
       </AppText>
     </View>
   );

@@ -15,7 +15,7 @@ export default memo(function ChallengeResultRow({ challenge }) {
   const { icon, color } = PERIOD_STYLES[period];
   const dates =
     period === 'month' ? formatMonth(endDate) : formatDateRange(locale, challenge, 'abbreviated');
-  const resultColor = state === 'won' ? 'green' : 'onSurfaceVariant';
+  const resultColor = state === 'won' ? 'accent' : 'onSurfaceVariant';
 
   return (
     <Card accessible style={styles.card} testID="challenge-result">

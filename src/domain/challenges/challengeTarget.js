@@ -38,6 +38,12 @@ export function countRemainingDays({ endDate }, today) {
   return countDaysBetween(today, endDate) + 1;
 }
 
-export function calculateRequiredDailySteps(remainingSteps, remainingDayCount) {
-  return Math.ceil(Math.max(0, remainingSteps) / remainingDayCount);
+/**
+ * Returns the daily total that wins when today and every later day reach it. remainingDayCount is
+ * at least 2, and remainingSteps already has todaySteps subtracted.
+ */
+export function calculateRequiredDailySteps({ remainingSteps, todaySteps, remainingDayCount }) {
+  const shareFromToday = (remainingSteps + todaySteps) / remainingDayCount;
+  const shareFromTomorrow = remainingSteps / (remainingDayCount - 1);
+  return Math.ceil(todaySteps < shareFromToday ? shareFromToday : shareFromTomorrow);
 }

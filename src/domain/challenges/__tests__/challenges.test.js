@@ -23,8 +23,14 @@ test.each([
   );
 });
 
-test('calculateRequiredDailySteps rounds up', () => {
-  expect(calculateRequiredDailySteps(10000, 3)).toBe(3334);
+test.each([
+  ['rounds up', 10000, 0, 3334],
+  ['includes todaySteps in the total that today needs', 7000, 2000, 3000],
+  ['spreads a surplus of todaySteps over the later days', 4000, 5000, 2000],
+])('calculateRequiredDailySteps %s', (_, remainingSteps, todaySteps, expected) => {
+  expect(calculateRequiredDailySteps({ remainingSteps, todaySteps, remainingDayCount: 3 })).toBe(
+    expected,
+  );
 });
 
 describe('a weekly target', () => {

@@ -132,10 +132,11 @@ describe('Challenges', () => {
     expect(screen.getByText('3 days left')).toBeVisible();
   });
 
-  test('lowers the daily steps still needed with live steps', async () => {
+  test('lowers the daily steps still needed once live steps exceed them', async () => {
     const { controls } = await openBadges(FOUR_DAY_STREAK, 'open-challenges');
 
-    await performAction(() => controls.emitSteps(300));
+    await performAction(() => controls.emitSteps(8200));
+    await dismissCelebrations();
 
     expect(screen.getByText('7,900 steps a day to win')).toBeVisible();
   });
