@@ -4,15 +4,16 @@ import { useLocale } from '../../context/LocaleContext';
 import { parseStepGoal } from '../../domain/goals';
 import { useSettingsUpdate } from '../../hooks/useSettings';
 import StepGoalPicker from '../goals/StepGoalPicker';
+import GoalEstimateCard from './GoalEstimateCard';
 import OnboardingStep from './OnboardingStep';
 
 export default function GoalStep({ header, text, onChangeText, onNext }) {
   const { t } = useLocale();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const updateSettings = useSettingsUpdate({ onSuccess: onNext });
+  const stepGoal = parseStepGoal(text);
 
   function handleContinue() {
-    const stepGoal = parseStepGoal(text);
     setHasSubmitted(true);
     if (stepGoal !== null) updateSettings.run({ stepGoal });
   }
@@ -25,6 +26,7 @@ export default function GoalStep({ header, text, onChangeText, onNext }) {
       onContinue={handleContinue}
     >
       <StepGoalPicker text={text} onChangeText={onChangeText} shouldShowError={hasSubmitted} />
+      {stepGoal !== null && <GoalEstimateCard stepGoal={stepGoal} />}
     </OnboardingStep>
   );
 }

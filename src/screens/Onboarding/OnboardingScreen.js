@@ -25,8 +25,10 @@ export default function OnboardingScreen() {
   const [selectedSex, setSelectedSex] = useState(null);
   const [goalText, setGoalText] = useState(null);
 
-  const isLastStep = stepIndex === STEP_NAMES.length - 1;
-  const showNextStep = () => (isLastStep ? finishOnboarding.run() : setStepIndex(stepIndex + 1));
+  // A slow permission request can settle after the user has left its step.
+  function showNextStep() {
+    setStepIndex((currentIndex) => (currentIndex === stepIndex ? stepIndex + 1 : currentIndex));
+  }
   const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null;
   useBackHandler(showPreviousStep);
 
@@ -42,7 +44,6 @@ export default function OnboardingScreen() {
     </Row>
   );
   const stepProps = { header, onNext: showNextStep };
-  const permissionProps = { header, onAnswered: showNextStep, onSkip: showNextStep };
   // Settings restored from the cloud have an installDate, and their `sex` is the user's own answer.
   const restoredSex = settings.installDate ? settings.sex : null;
 
@@ -67,7 +68,9 @@ export default function OnboardingScreen() {
           key="motion"
           permission="motion"
           requestPermission={services.activity.requestMotionAccess}
-          {...permissionProps}
+          header={header}
+          onAnswered={showNextStep}
+          onSkip={showNextStep}
         />
       );
     default:
@@ -76,7 +79,9 @@ export default function OnboardingScreen() {
           key="notifications"
           permission="notifications"
           requestPermission={services.reminders.requestPermission}
-          {...permissionProps}
+          header={header}
+          onAnswered={finishOnboarding.run}
+          onSkip={finishOnboarding.run}
         />
       );
   }

@@ -5,7 +5,13 @@ import {
   advanceToHealthStep,
   answerPermissionSteps,
 } from '../../../../test/onboardingSteps';
-import { enterText, pressControl, relaunchApp, renderApp } from '../../../../test/renderApp';
+import {
+  advanceClock,
+  enterText,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../../../../test/renderApp';
 
 const FIRST_LAUNCH = {
   settings: null,
@@ -64,6 +70,15 @@ test('explains a stepGoal below the minimum at its field', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a whole number from 1,000 to 50,000.');
 });
 
+test('estimates the distance of the typed stepGoal', async () => {
+  await renderApp(FIRST_LAUNCH);
+  await advanceToGoalStep();
+
+  await enterText('Daily step goal', '10000');
+
+  expect(screen.getByTestId('goal-estimate')).toHaveTextContent(/7\.0km/);
+});
+
 test('stores a stepGoal typed in Arabic-Indic digits as a number', async () => {
   const { services } = await renderApp(FIRST_LAUNCH);
 
@@ -83,6 +98,18 @@ test('requests one permission per step', async () => {
     motion: 'notRequested',
     notifications: 'notRequested',
   });
+});
+
+test('stays on the current step when a skipped health request settles', async () => {
+  await renderApp({ ...FIRST_LAUNCH, healthStoreMode: 'slow' });
+  await advanceToHealthStep();
+  await pressControl('Continue');
+  await pressControl('Not now');
+  await pressControl('Not now');
+
+  await advanceClock(6000);
+
+  expect(screen.getByRole('progressbar', { name: 'Step 6 of 6' })).toBeOnTheScreen();
 });
 
 test('shows the explainer with a settings button when health access is refused', async () => {
