@@ -14,7 +14,7 @@ export default function BadgeHero({ badge, award }) {
   return (
     <Card latticeColor={award ? undefined : 'onSurfaceVariant'} style={styles.card}>
       <View>
-        {award && <RadialGlow color={getMedalColors(badge).enamel[0]} size={400} hasRays />}
+        {award && <RadialGlow color={getMedalColors(badge).enamel[0]} size={400} hasBeams />}
         <BadgeMedal
           badgeKey={badge.key}
           size={168}

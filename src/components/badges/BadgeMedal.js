@@ -21,7 +21,7 @@ function formatInscription({ kind, threshold }, hijriYear, locale) {
     case 'seasonal':
       return hijriYear ? locale.formatDigits(hijriYear) : null;
     case 'daySteps':
-      return locale.t('common.thousands', { value: threshold / 1000 });
+      return locale.t('common.thousands', { count: threshold / 1000 });
     case 'distance':
       return locale.formatDistanceValue(threshold * 1000, 0);
     default:

@@ -1,7 +1,7 @@
 // The full-screen frame of a celebration: an emblem that springs in over confetti, a title and a
 // dismiss button.
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -33,12 +33,17 @@ export default function CelebrationOverlay({
 
   useBackHandler(onDismiss);
   useEffect(() => {
+    // An open keyboard would cover the dismiss button.
+    Keyboard.dismiss();
     scale.set(withSpring(1, SPRING_CONFIG));
     cues.playHaptic('success');
   }, [scale, cues]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
-    <View aria-modal aria-live="polite" style={StyleSheet.absoluteFill}>
+    <View aria-modal style={StyleSheet.absoluteFill}>
       <Screen
         header={<StarLattice color={color} size={380} />}
         contentStyle={styles.content}
@@ -47,7 +52,7 @@ export default function CelebrationOverlay({
         }
       >
         <View style={styles.emblem}>
-          <RadialGlow color={glowColor ?? colors[color]} size={420} hasRays />
+          <RadialGlow color={glowColor ?? colors[color]} size={420} hasBeams />
           <ConfettiBurst name={animationName} />
           <Animated.View style={emblemStyle}>{emblem}</Animated.View>
         </View>

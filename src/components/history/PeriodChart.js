@@ -56,8 +56,7 @@ export default function PeriodChart({ period, report, stepGoal, onOpenMonth }) {
   const rowProps =
     selectedIndex === null
       ? {
-          icon: 'trophy',
-          iconColor: 'amber',
+          icon: 'flash',
           title: t('history.bestDay'),
           subtitle: locale.formatWeekdayDate(bestDay.date),
           value: formatSteps(bestDay.steps),
@@ -72,7 +71,7 @@ export default function PeriodChart({ period, report, stepGoal, onOpenMonth }) {
 
   function formatTick(steps) {
     const isWholeThousands = steps > 0 && steps % 1000 === 0;
-    return isWholeThousands ? t('common.thousands', { value: steps / 1000 }) : formatNumber(steps);
+    return isWholeThousands ? t('common.thousands', { count: steps / 1000 }) : formatNumber(steps);
   }
 
   return (

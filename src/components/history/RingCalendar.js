@@ -12,24 +12,27 @@ import { AppText, Icon, MonthGrid } from '../common';
 const RING_SIZE = 34;
 const RING_STROKE_WIDTH = 3;
 
-function RingDay({ date, dayNumber, color }) {
+function getDayColor({ goalMet, isRestDay }) {
+  if (goalMet) return 'onSurface';
+  return isRestDay ? 'cyan' : 'onSurfaceVariant';
+}
+
+function RingDay({ date, dayNumber }) {
   const { colors } = useTheme();
   const { formatDigits } = useLocale();
   const today = useToday();
   const day = useDaySummary(date);
-  const restingColor = day.goalMet ? 'onSurface' : 'onSurfaceVariant';
-  const contentColor = date === today ? 'background' : restingColor;
+  const contentColor = date === today ? 'background' : getDayColor(day);
 
   return (
     <DayButton day={day} style={styles.day}>
       <MiniRing
         size={RING_SIZE}
         strokeWidth={date > today ? 1 : RING_STROKE_WIDTH}
-        color={color}
         progress={day.goalMet ? 1 : day.steps / day.stepGoal}
       >
         {day.goalMet && (
-          <View style={[styles.goalFill, { backgroundColor: addOpacity(colors[color], 0.2) }]} />
+          <View style={[styles.goalFill, { backgroundColor: addOpacity(colors.accent, 0.2) }]} />
         )}
         <View style={[styles.center, date === today && { backgroundColor: colors.onSurface }]}>
           {day.isRestDay && !day.goalMet ? (
@@ -45,11 +48,11 @@ function RingDay({ date, dayNumber, color }) {
   );
 }
 
-export default function RingCalendar({ range, color = 'accent' }) {
+export default function RingCalendar({ range }) {
   return (
     <MonthGrid
       range={range}
-      renderDay={(date, dayNumber) => <RingDay date={date} dayNumber={dayNumber} color={color} />}
+      renderDay={(date, dayNumber) => <RingDay date={date} dayNumber={dayNumber} />}
     />
   );
 }

@@ -1,20 +1,23 @@
 // Opens the Ramadan workout plan for the user's sex.
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
+import { getLocalizedField } from '../../domain/workouts/localizedField';
+import { findPlan } from '../../domain/workouts/plans';
 import { useSettings } from '../../hooks/useSettings';
 import { ListRow } from '../common';
 
 export default function RamadanPlanRow() {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { sex } = useSettings();
   const navigation = useNavigation();
+  const plan = findPlan(`ramadan-${sex}`);
 
   return (
     <ListRow
       icon="barbell"
-      title={t('ramadan.plan.title')}
-      subtitle={t('ramadan.plan.hint')}
-      onPress={() => navigation.navigate('PlanDetail', { planKey: `ramadan-${sex}` })}
+      title={getLocalizedField(plan, 'name', language)}
+      subtitle={t('ramadan.planHint')}
+      onPress={() => navigation.navigate('PlanDetail', { planKey: plan.key })}
     />
   );
 }

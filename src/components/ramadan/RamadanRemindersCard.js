@@ -30,7 +30,7 @@ export default function RamadanRemindersCard({ startHour, endHour, onChange }) {
     <Card>
       <ListRow
         icon="notifications"
-        iconColor="indigo"
+        iconColor="amber"
         title={t('ramadan.reminders.title')}
         subtitle={t('ramadan.reminders.hint')}
       />

@@ -54,7 +54,7 @@ export default function TodayRamadanCard() {
   return (
     <Card latticeColor="amber" testID="ramadan-calendar">
       <RamadanHeading ramadan={ramadan} onPress={openRamadanMode} testID="ramadan-edit" />
-      {today >= ramadan.startDate && <RingCalendar range={ramadan} color="amber" />}
+      {today >= ramadan.startDate && <RingCalendar range={ramadan} />}
       <Divider />
       <RamadanPlanRow />
     </Card>

@@ -8,7 +8,8 @@ import { useDaySummary, useProgress } from '../../hooks/useActivity';
 import { useToday } from '../../hooks/useClock';
 import DayButton from '../activity/DayButton';
 import MiniRing from '../charts/MiniRing';
-import { AppText, Card, CardHeader, Icon, Touchable } from '../common';
+import { AppText, Card, CardHeader, Divider, Icon, Touchable } from '../common';
+import StreakStatus from './StreakStatus';
 
 function WeekStripDay({ date, isToday }) {
   const { formatWeekday } = useLocale();
@@ -18,7 +19,7 @@ function WeekStripDay({ date, isToday }) {
     <DayButton day={day} style={styles.day}>
       <MiniRing size={34} progress={day.goalMet ? 1 : day.steps / day.stepGoal}>
         {day.goalMet && <Icon name="checkmark" size={16} color="accent" />}
-        {!day.goalMet && day.isRestDay && <Icon name="cafe" size={14} color="onSurfaceVariant" />}
+        {!day.goalMet && day.isRestDay && <Icon name="cafe" size={14} color="cyan" />}
       </MiniRing>
       <AppText
         variant="label"
@@ -63,6 +64,8 @@ export default function StreakCard() {
           <WeekStripDay key={date} date={date} isToday={date === today} />
         ))}
       </View>
+      <Divider />
+      <StreakStatus />
     </Card>
   );
 }

@@ -19,8 +19,8 @@ export default function YesterdayChip() {
       icon={isAhead ? 'arrow-up' : 'arrow-down'}
       color={isAhead ? 'accent' : undefined}
       label={t(`today.comparison.${unit}.${isAhead ? 'more' : 'less'}`, {
-        amount:
-          unit === 'percent' ? formatPercent(magnitude) : t('common.steps', { count: magnitude }),
+        count: magnitude,
+        percent: formatPercent(magnitude),
       })}
       style={styles.chip}
     />

@@ -14,6 +14,10 @@ test.each([
   expect(ARABIC_INDIC.t('today.streak', { count })).toBe(expected);
 });
 
+test('keeps the number in the English text for a streak of 0', () => {
+  expect(ENGLISH.t('today.streak', { count: 0 })).toBe('0 days: a fresh start');
+});
+
 test.each([
   ['male', 'حاول مجددًا'],
   ['female', 'حاولي مجددًا'],

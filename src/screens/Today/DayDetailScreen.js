@@ -5,6 +5,7 @@ import DayTotals from '../../components/activity/DayTotals';
 import HourlyStepsCard from '../../components/activity/HourlyStepsCard';
 import RingsSkeleton from '../../components/activity/RingsSkeleton';
 import { Card, Divider, PeriodStepper, Screen, StackHeader } from '../../components/common';
+import DayStatusChip from '../../components/today/DayStatusChip';
 import { useLocale } from '../../context/LocaleContext';
 import { addDaysToDate, getWeekday } from '../../domain/dates';
 import { getHijriDate } from '../../domain/hijri';
@@ -33,6 +34,7 @@ export default function DayDetailScreen({ navigation, route }) {
       <ActivityGate skeleton={<RingsSkeleton />}>
         <Card latticeColor="accent">
           <ActivityRings date={date} testIDPrefix="day" />
+          <DayStatusChip date={date} />
           <Divider />
           <DayTotals date={date} />
         </Card>

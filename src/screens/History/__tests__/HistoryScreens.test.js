@@ -158,7 +158,7 @@ describe('Ramadan mode', () => {
     await renderApp(RAMADAN_SCENARIO);
     await pressTestId('ramadan-offer-accept');
 
-    await pressControl(/^Ramadan plan/);
+    await pressControl(/^Active Ramadan/);
 
     expect(screen.getByRole('button', { name: /Start plan/i })).toBeVisible();
   });

@@ -37,6 +37,18 @@ describe('content', () => {
     expect(screen.getByText('Wednesday 13 January, 5 Sha‘ban')).toBeVisible();
   });
 
+  test('shows the steps that remain to the goal', async () => {
+    await renderApp({ stepSamples: TODAY_SAMPLES });
+
+    expect(screen.getByText('3,880 steps to go today')).toBeVisible();
+  });
+
+  test('explains a met day before installDate that the streak leaves out', async () => {
+    await renderApp({ stepSamples: createSamplesByDate({ '2027-01-12': 8000 }) });
+
+    expect(screen.getByText('To count your earlier days too, open Badges.')).toBeVisible();
+  });
+
   test('celebrates the goal when live steps reach it', async () => {
     const { controls } = await renderApp();
 
