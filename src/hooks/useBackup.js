@@ -37,9 +37,9 @@ export function useDataDeletion() {
   const showToast = useToast();
 
   return useAction(useServices().backup.deleteAllData, {
-    onSuccess() {
+    onSuccess({ isCloudClearPending }) {
       queryClient.removeQueries();
-      showToast(t('backup.deletion.done'));
+      showToast(t(isCloudClearPending ? 'backup.deletion.cloudPending' : 'backup.deletion.done'));
     },
     onError: () => showToast(t('backup.deletion.failed'), { isError: true }),
   });

@@ -11,7 +11,7 @@ export const ONBOARDING_DOCUMENT = 'isOnboardingComplete';
 
 export function createSettingsService({ adapters, database, lifecycle }) {
   const store = createStore(() => ({ settings: DEFAULT_SETTINGS, isOnboardingComplete: false }));
-  const enqueueWrite = pLimit(1);
+  const enqueue = pLimit(1);
   const is24HourClock = adapters.deviceLocale.uses24HourClock();
 
   function getSettings() {
@@ -23,7 +23,7 @@ export function createSettingsService({ adapters, database, lifecycle }) {
    * `writeRelatedRows(transaction)` commits or fails together with it.
    */
   function replaceSettings(getNextSettings, writeRelatedRows) {
-    return enqueueWrite(async () => {
+    return enqueue(async () => {
       const settings = getNextSettings(getSettings());
       await database.runTransaction(async (transaction) => {
         await writeRelatedRows?.(transaction);
@@ -44,6 +44,13 @@ export function createSettingsService({ adapters, database, lifecycle }) {
     );
   }
 
+  async function loadSettings() {
+    store.setState({
+      settings: { ...DEFAULT_SETTINGS, ...(await readDocument(database, SETTINGS_DOCUMENT)) },
+      isOnboardingComplete: (await readDocument(database, ONBOARDING_DOCUMENT)) === true,
+    });
+  }
+
   return {
     store,
     getSettings,
@@ -54,8 +61,11 @@ export function createSettingsService({ adapters, database, lifecycle }) {
     getLocale: () => getLocale(getSettings(), is24HourClock),
 
     async finishOnboarding() {
-      const { installDate, stepGoal } = getSettings();
-      await updateSettings({ installDate: installDate ?? lifecycle.getToday(), stepGoal });
+      // Repeating stepGoal records it in goalHistory.
+      await updateSettings(({ installDate, stepGoal }) => ({
+        installDate: installDate ?? lifecycle.getToday(),
+        stepGoal,
+      }));
       await writeDocument(database, ONBOARDING_DOCUMENT, true);
       store.setState({ isOnboardingComplete: true });
     },
@@ -63,11 +73,7 @@ export function createSettingsService({ adapters, database, lifecycle }) {
     /** Makes every service idle, as before onboarding, until the next load(). Stores nothing. */
     resetOnboardingState: () => store.setState({ isOnboardingComplete: false }),
 
-    async load() {
-      store.setState({
-        settings: { ...DEFAULT_SETTINGS, ...(await readDocument(database, SETTINGS_DOCUMENT)) },
-        isOnboardingComplete: (await readDocument(database, ONBOARDING_DOCUMENT)) === true,
-      });
-    },
+    // The queue keeps a read from replacing the result of a write that is in progress.
+    load: () => enqueue(loadSettings),
   };
 }

@@ -2,6 +2,7 @@
 import pTimeout from 'p-timeout';
 import { checkBackupSize, parseBackup, serializeBackup } from '../../domain/backup/backupFile';
 import { findBackupChanges } from '../../domain/backup/mergeBackup';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { mergeBackupSettings } from '../../domain/settingsMerge';
 import { readBackupRecords, writeBackupRecords } from '../../storage/backupRepository';
 import { deleteAllRows } from '../../storage/deleteAllRows';
@@ -9,19 +10,38 @@ import { deleteAllRows } from '../../storage/deleteAllRows';
 const FILE_TIMEOUT = { milliseconds: 20000 };
 // With `message: false` the timeout resolves, so a health store that hangs cannot block a deletion.
 const IDLE_TIMEOUT = { milliseconds: 500, message: false };
+const RELOAD_RETRY_DELAY_MS = 1000;
 
 export function createBackupService(services) {
   const { adapters, database, cache, lifecycle, settings, activity, settingsSync } = services;
-  const { fileSharing, clock } = adapters;
+  const { fileSharing, clock, logger } = adapters;
+  let reloadTimer;
 
   async function readChanges(transaction, backup) {
     return findBackupChanges(await readBackupRecords(transaction), backup, lifecycle.getToday());
   }
 
+  /** Never rejects. It retries, because a service with outdated state would write that state back. */
   async function reloadServices() {
-    await services.loadAll();
-    // loadAll cancels a health store sync that was in progress.
-    activity.refreshActivity();
+    clearTimeout(reloadTimer);
+    try {
+      await services.loadAll();
+      // loadAll cancels a health store sync that was in progress.
+      activity.refreshActivity();
+    } catch (error) {
+      logger.logError('Reloading the services failed', error);
+      reloadTimer = setTimeout(reloadServices, RELOAD_RETRY_DELAY_MS);
+    }
+  }
+
+  /** Never rejects. The files are unencrypted copies of earlier exports and of picked files. */
+  function discardTemporaryFiles() {
+    return services.runLogged('Deleting temporary files', fileSharing.deleteTemporaryFiles);
+  }
+
+  async function readBackupFile(file) {
+    checkBackupSize(file.sizeBytes);
+    return parseBackup(await pTimeout(file.readText(), FILE_TIMEOUT));
   }
 
   return {
@@ -34,6 +54,7 @@ export function createBackupService(services) {
         clock.getTime(),
       );
       const fileName = `mamsha-backup-${lifecycle.getToday()}.json`;
+      await discardTemporaryFiles();
       await fileSharing.shareFile({
         uri: await fileSharing.writeTextFile({ fileName, text }),
         mimeType: 'application/json',
@@ -48,8 +69,7 @@ export function createBackupService(services) {
     async previewImport() {
       const file = await fileSharing.pickTextFile();
       if (!file) return null;
-      checkBackupSize(file.sizeBytes);
-      const backup = parseBackup(await pTimeout(file.readText(), FILE_TIMEOUT));
+      const backup = await readBackupFile(file).finally(discardTemporaryFiles);
       const changes = await database.runTransaction((transaction) =>
         readChanges(transaction, backup),
       );
@@ -67,20 +87,32 @@ export function createBackupService(services) {
       await reloadServices();
     },
 
-    /** Returns the app to onboarding. The database goes last, so a failure loses no record. */
+    /**
+     * Returns the app to onboarding. The database goes last, so a rejection means that no record was
+     * deleted. Resolves with { isCloudClearPending }.
+     */
     async deleteAllData() {
       // The pedometer, the health sync, the reminders and the widgets all stop on this change.
       settings.resetOnboardingState();
       try {
         await pTimeout(activity.refreshActivity(), IDLE_TIMEOUT);
-        await Promise.all([cache.deleteValues(), fileSharing.deleteTemporaryFiles()]);
-        await database.runTransaction(async (transaction) => {
-          await deleteAllRows(transaction);
-          await settingsSync.queueCloudClear(transaction);
-        });
+        await activity.flushLiveSteps();
+        await fileSharing.deleteTemporaryFiles();
+        await cache.deleteValues();
+        // Onboarding is already on screen, and its next write must not contain the old settings.
+        await settings.replaceSettings(
+          () => DEFAULT_SETTINGS,
+          async (transaction) => {
+            await deleteAllRows(transaction);
+            await settingsSync.queueCloudClear(transaction);
+          },
+        );
       } finally {
         await reloadServices();
       }
+      return { isCloudClearPending: settingsSync.store.getState().isRetryPending };
     },
+
+    start: () => [() => clearTimeout(reloadTimer)],
   };
 }

@@ -11,6 +11,13 @@ const PENDING_CLEAR_DOCUMENT = 'isCloudClearPending';
 // With `message: false` the timeout resolves, and the pull continues behind the first frame.
 const FIRST_PULL_TIMEOUT = { milliseconds: 400, message: false };
 
+/** A pull that was in progress during "Delete my data" must not restore the settings. */
+async function assertNoPendingClear(transaction) {
+  if (await readDocument(transaction, PENDING_CLEAR_DOCUMENT)) {
+    throw new Error(`Cloud settings cannot be merged while ${PENDING_CLEAR_DOCUMENT} is true`);
+  }
+}
+
 export function createSettingsSyncService({ adapters, database, lifecycle, settings }) {
   const { settingsSync, clock, logger } = adapters;
   const store = createStore(() => ({ isRetryPending: false }));
@@ -29,10 +36,9 @@ export function createSettingsSyncService({ adapters, database, lifecycle, setti
   async function mergeCloudValue(cloudValue) {
     const { value, error } = SETTINGS_SCHEMA.validate(cloudValue, VALIDATION_OPTIONS);
     if (error) return logger.logError('Cloud settings are invalid', error);
-    // A pull that was in progress during "Delete my data" must not restore the settings.
-    if (await readDocument(database, PENDING_CLEAR_DOCUMENT)) return;
-    await settings.replaceSettings((localSettings) =>
-      mergeCloudSettings(localSettings, value, clock.getTime()),
+    await settings.replaceSettings(
+      (localSettings) => mergeCloudSettings(localSettings, value, clock.getTime()),
+      assertNoPendingClear,
     );
   }
 

@@ -4,7 +4,8 @@ import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import { readBackupRecords } from '../../../storage/backupRepository';
 
 async function deleteAllData({ services }) {
-  await Promise.all([services.backup.deleteAllData(), advanceClock(500)]);
+  const [result] = await Promise.all([services.backup.deleteAllData(), advanceClock(500)]);
+  return result;
 }
 
 async function countRecords({ services }) {
@@ -68,6 +69,42 @@ test('does not restore the settings from a cloud that was unreachable', async ()
 
   expect(services.settings.getSettings()).toEqual(DEFAULT_SETTINGS);
   expect(controls.getState().cloudJson).toBeNull();
+});
+
+test('reports a cloud copy that could not be cleared', async () => {
+  const device = await startServices({ cloudMode: 'failing' });
+
+  expect(await deleteAllData(device)).toEqual({ isCloudClearPending: true });
+});
+
+test('does not restore the settings with an onboarding answer given during the deletion', async () => {
+  const device = await startServices(BACKUP_SCENARIO);
+  const { database, settings } = device.services;
+  database.subscribe(['custom_workouts'], () => settings.updateSettings({ language: 'en' }));
+
+  await deleteAllData(device);
+
+  expect(settings.getSettings()).toMatchObject({
+    language: 'en',
+    installDate: null,
+    restDates: [],
+  });
+});
+
+test('does not restore the settings from a pull that was in progress', async () => {
+  const device = await startServices(BACKUP_SCENARIO);
+  const { settings, settingsSync } = device.services;
+  const cloudSettings = settings.getSettings();
+  jest
+    .spyOn(device.adapters.settingsSync, 'pull')
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 2000, cloudSettings)));
+  settingsSync.syncSettings();
+  await advanceClock();
+
+  await deleteAllData(device);
+  await advanceClock(2000);
+
+  expect(settings.getSettings()).toEqual(DEFAULT_SETTINGS);
 });
 
 test('reads the whole health history again after the next onboarding', async () => {

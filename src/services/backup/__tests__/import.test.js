@@ -75,6 +75,15 @@ test('refuses a file over 20 MB without reading it', async () => {
   expect(file.readText).not.toHaveBeenCalled();
 });
 
+test('deletes its copy of a refused file', async () => {
+  const device = await startServices();
+  const deleteTemporaryFiles = jest.spyOn(device.adapters.fileSharing, 'deleteTemporaryFiles');
+
+  await expect(importText(device, 'private notes')).rejects.toMatchObject({ reason: 'notBackup' });
+
+  expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
 test('ignores an unknown field', async () => {
   const device = await startServices();
 
