@@ -66,8 +66,9 @@ export function useSampleRefresh(metric) {
  * empty `notes` could result from failed reads or a lack of samples.
  */
 export function useSmartNotes() {
-  const sleepQuery = useSleepNights();
+  // Reads start in this order, and heart rate is the first chart on screen.
   const heartRateQuery = useHeartRateDays();
+  const sleepQuery = useSleepNights();
   const pastDays = useActivityHistory((history) => history.pastDays);
   const today = useToday();
   // Until today's sync ends, the cache can lack recent days, which would look like low activity.

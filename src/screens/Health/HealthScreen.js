@@ -1,5 +1,5 @@
 // The Health tab: smart notes, then resting heart rate, sleep and weight.
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button, Screen, TabHeader } from '../../components/common';
 import HeartRateCard from '../../components/health/HeartRateCard';
 import LockedHealthState from '../../components/health/LockedHealthState';
@@ -18,6 +18,8 @@ export default function HealthScreen({ navigation }) {
   const { refreshSamples } = useSampleRefresh();
   const isLocked = useActivityState() === 'locked';
   const [isAddingWeight, setIsAddingWeight] = useState(false);
+  // The lower cards mount in an interruptible render, so they do not delay the first chart.
+  const areLowerCardsMounted = useDeferredValue(true, false);
   const handleRefresh = () => Promise.all([activity.refreshActivity(), refreshSamples()]);
 
   const header = (
@@ -41,8 +43,10 @@ export default function HealthScreen({ navigation }) {
         <>
           <SmartNotes />
           <HeartRateCard />
-          <SleepCard />
-          <WeightSummaryCard onAddWeight={() => setIsAddingWeight(true)} />
+          {areLowerCardsMounted && <SleepCard />}
+          {areLowerCardsMounted && (
+            <WeightSummaryCard onAddWeight={() => setIsAddingWeight(true)} />
+          )}
         </>
       )}
       {isAddingWeight && <WeightSheet onClose={() => setIsAddingWeight(false)} />}
