@@ -23,7 +23,7 @@ export default function RoutineGroup() {
         title={t('reminders.title')}
         value={
           areRemindersOn
-            ? t('reminders.summary', { minutes: reminder.intervalMin })
+            ? t('reminders.summary', { count: reminder.intervalMin })
             : t('settings.off')
         }
       />

@@ -9,6 +9,7 @@ import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 const SECTIONS = [
   { name: 'health', icon: 'heart', color: 'red' },
   { name: 'phone', icon: 'phone-portrait', color: 'green' },
+  { name: 'widgets', icon: 'watch', color: 'amber' },
   { name: 'cloud', icon: 'cloud', color: 'blue' },
   { name: 'maps', icon: 'map', color: 'orange' },
   { name: 'sharing', icon: 'share-social', color: 'purple' },
