@@ -1,13 +1,40 @@
 // The weekdays with reminders. `onChange` receives a function from the reminder to its changes.
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { toggleWeekday } from '../../domain/reminders/changes';
 import { useSettings } from '../../hooks/useSettings';
-import { AppText, ChoiceTile, Row } from '../common';
+import { AppText, Icon, Touchable } from '../common';
 
 const WEEKDAYS_FROM_SATURDAY = [6, 0, 1, 2, 3, 4, 5];
+const CIRCLE_SIZE = 34;
+
+function WeekdayCheckbox({ weekday, isChecked, onPress }) {
+  const { formatWeekday } = useLocale();
+  const { colors } = useTheme();
+  const circleColors = isChecked
+    ? { borderColor: colors.accent, backgroundColor: colors.accent }
+    : { borderColor: colors.onSurfaceVariant };
+
+  return (
+    <Touchable
+      role="checkbox"
+      label={formatWeekday(weekday)}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.weekday}
+    >
+      <View style={[styles.circle, circleColors]}>
+        {isChecked && <Icon name="checkmark" color="onAccent" />}
+      </View>
+      <AppText isFixedSize variant="label" color={isChecked ? 'onSurface' : 'onSurfaceVariant'}>
+        {formatWeekday(weekday, 'abbreviated')}
+      </AppText>
+    </Touchable>
+  );
+}
 
 export default function WeekdayPicker({ onChange }) {
   const { t, formatWeekday } = useLocale();
@@ -23,29 +50,29 @@ export default function WeekdayPicker({ onChange }) {
   }
 
   return (
-    <Row isWrapping testID="reminders-weekdays">
+    <View testID="reminders-weekdays" style={styles.week}>
       {WEEKDAYS_FROM_SATURDAY.map((weekday) => (
-        <ChoiceTile
+        <WeekdayCheckbox
           key={weekday}
-          role="checkbox"
-          label={formatWeekday(weekday)}
-          isSelected={days.includes(weekday)}
+          weekday={weekday}
+          isChecked={days.includes(weekday)}
           onPress={() => handleWeekdayPress(weekday)}
-          style={styles.weekday}
-        >
-          <AppText
-            variant="caption"
-            weight="bold"
-            color={days.includes(weekday) ? 'accent' : 'onSurfaceVariant'}
-          >
-            {formatWeekday(weekday, 'abbreviated')}
-          </AppText>
-        </ChoiceTile>
+        />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  weekday: { flexGrow: 1, minWidth: '22%', paddingHorizontal: spacing.xs },
+  // The negative margin gives the card's padding to the seven touch targets.
+  week: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  weekday: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    borderRadius: radii.round,
+    borderWidth: 1.5,
+  },
 });
