@@ -1,5 +1,6 @@
 // The state of the Weight Plan form: its fields, their messages and the live projection.
 import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
@@ -23,7 +24,15 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
   const { heightCm: storedHeightCm, units, sex } = useSettings();
   const context = { currentKg, storedHeightCm, units, sex, today: useToday() };
   const showToast = useToast();
-  const startPlan = useAction(useServices().health.startWeightPlan, { onSuccess: onStarted });
+  const [isSaved, setIsSaved] = useState(false);
+  const startPlan = useAction(useServices().health.startWeightPlan, {
+    onSuccess: () => setIsSaved(true),
+  });
+
+  // DiscardGuard must render with isDirty false before the screen can close.
+  useEffect(() => {
+    if (isSaved) onStarted?.();
+  }, [isSaved, onStarted]);
 
   const heightFields = storedHeightCm ? toHeightFields(storedHeightCm, units) : {};
   const previousWeeklyKg = previousPlan?.weeklyKg ?? DEFAULT_WEEKLY_KG;
@@ -77,6 +86,7 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
     getTextFieldProps,
     input,
     projection: input && calculatePlanProjection(input),
+    isDirty: formik.dirty && !isSaved,
     isSaving: startPlan.isPending,
   };
 }

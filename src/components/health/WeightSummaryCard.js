@@ -1,18 +1,19 @@
 // The weight card of the Health tab: the recent trend, the plan's target line and a way to Weight.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { chooseWeightPeriod } from '../../domain/weight/weightHistory';
 import { useToday } from '../../hooks/useClock';
 import { useWeightHistory } from '../../hooks/useHealth';
 import { useWeightPlan } from '../../hooks/useWeight';
-import { Button } from '../common';
+import { Button, Row } from '../common';
 import NoWeightState from '../weight/NoWeightState';
 import TargetProgress from '../weight/TargetProgress';
 import WeightTrendChart from '../weight/WeightTrendChart';
 import MetricCard from './MetricCard';
 import MetricContent from './MetricContent';
 
-function WeightSummary({ days }) {
+function WeightSummary({ days, onAdd }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
@@ -29,13 +30,23 @@ function WeightSummary({ days }) {
         testID="weight-summary"
       />
       {activePlan && <TargetProgress plan={activePlan} currentKg={days.at(-1).kg} />}
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('weight.openDetails')}
-        onPress={() => navigation.navigate('Weight')}
-        testID="weight-details"
-      />
+      <Row isWrapping>
+        <Button
+          isCompact
+          icon="add"
+          label={t('weight.add')}
+          onPress={onAdd}
+          style={styles.action}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('weight.openDetails')}
+          onPress={() => navigation.navigate('Weight')}
+          testID="weight-details"
+          style={styles.action}
+        />
+      </Row>
     </>
   );
 }
@@ -47,9 +58,17 @@ export default function WeightSummaryCard({ onAddWeight }) {
     <MetricCard metric="weight" testID="weight-card">
       <MetricContent metric="weight" query={query}>
         {({ days }) =>
-          days.length > 0 ? <WeightSummary days={days} /> : <NoWeightState onAdd={onAddWeight} />
+          days.length > 0 ? (
+            <WeightSummary days={days} onAdd={onAddWeight} />
+          ) : (
+            <NoWeightState onAdd={onAddWeight} />
+          )
         }
       </MetricContent>
     </MetricCard>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

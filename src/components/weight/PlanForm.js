@@ -50,12 +50,8 @@ export default function PlanForm({ header, latestDay, previousPlan, onAddWeight,
   const { t } = useLocale();
   const { formatRelativeDate } = useDateLabels();
   const { weightUnit, formatWeight } = useWeightFormatters();
-  const { formik, handleSubmit, getTextFieldProps, input, projection, isSaving } =
-    useWeightPlanForm({
-      currentKg: latestDay.kg,
-      previousPlan,
-      onStarted,
-    });
+  const { formik, handleSubmit, getTextFieldProps, input, projection, isDirty, isSaving } =
+    useWeightPlanForm({ currentKg: latestDay.kg, previousPlan, onStarted });
 
   const footer = (
     <Button
@@ -91,7 +87,7 @@ export default function PlanForm({ header, latestDay, previousPlan, onAddWeight,
         onChange={(weeklyKg) => formik.setFieldValue('weeklyKg', weeklyKg)}
       />
       <PlanNotices projection={projection} />
-      <DiscardGuard isDirty={formik.dirty} />
+      <DiscardGuard isDirty={isDirty} />
     </Screen>
   );
 }

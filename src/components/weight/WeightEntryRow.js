@@ -54,7 +54,6 @@ export default function WeightEntryRow({ entry, previousKg = entry.kg, onEdit })
 const styles = StyleSheet.create({
   card: {
     gap: spacing.xxs,
-    marginBottom: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },

@@ -1,4 +1,5 @@
-// The weight plan: a request for a first weight, the form, or the plan's progress.
+// The weight plan: a request for a first weight, the form, or the plan's progress. As the
+// WeightPlanEditor route it is always the form, so that going back returns to the progress.
 import { useState } from 'react';
 import {
   EmptyState,
@@ -15,12 +16,12 @@ import { useLocale } from '../../context/LocaleContext';
 import { useWeightHistory } from '../../hooks/useHealth';
 import { useWeightPlan } from '../../hooks/useWeight';
 
-export default function WeightPlanScreen() {
+export default function WeightPlanScreen({ navigation, route }) {
   const { t } = useLocale();
   const days = useWeightHistory().data?.days ?? [];
   const planQuery = useWeightPlan();
   const plan = planQuery.data;
-  const [isEditing, setIsEditing] = useState(false);
+  const isEditing = route.name === 'WeightPlanEditor';
   const [isAddingWeight, setIsAddingWeight] = useState(false);
   const handleAddWeight = () => setIsAddingWeight(true);
   const header = <StackHeader title={t('weight.plan.title')} />;
@@ -56,7 +57,7 @@ export default function WeightPlanScreen() {
           latestDay={days.at(-1)}
           previousPlan={plan}
           onAddWeight={handleAddWeight}
-          onStarted={() => setIsEditing(false)}
+          onStarted={isEditing ? navigation.goBack : undefined}
         />
       );
     }
@@ -66,7 +67,7 @@ export default function WeightPlanScreen() {
         plan={plan}
         days={days}
         onAddWeight={handleAddWeight}
-        onEdit={() => setIsEditing(true)}
+        onEdit={() => navigation.navigate('WeightPlanEditor')}
       />
     );
   }

@@ -1,6 +1,5 @@
 // The weight chart, the plan and every entry.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
@@ -15,7 +14,6 @@ import WeightEntryRow from '../../components/weight/WeightEntryRow';
 import WeightGate from '../../components/weight/WeightGate';
 import WeightSheet from '../../components/weight/WeightSheet';
 import WeightTrendCard from '../../components/weight/WeightTrendCard';
-import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/useAction';
 import { useSampleRefresh, useWeightHistory } from '../../hooks/useHealth';
@@ -64,11 +62,8 @@ export default function WeightScreen() {
         keyExtractor={(entry) => entry.id}
         refreshing={refresh.isPending}
         onRefresh={refresh.run}
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <View style={styles.overview}>
-            <WeightGate>{(history) => <WeightOverview history={history} />}</WeightGate>
-          </View>
+          <WeightGate>{(history) => <WeightOverview history={history} />}</WeightGate>
         }
         renderItem={({ item, index }) => (
           <WeightEntryRow
@@ -83,8 +78,3 @@ export default function WeightScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg },
-  overview: { gap: spacing.md, marginBottom: spacing.md },
-});
