@@ -26,6 +26,12 @@ const sharedConfig = {
   ],
 };
 
+/** Compiles as Metro does for the phone. */
+function createBabelTransform(platform) {
+  const transform = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }];
+  return { '\\.[jt]sx?$': transform, '\\.mjs$': transform };
+}
+
 function createPlatformProject(platform, testMatch) {
   return {
     ...sharedConfig,
@@ -38,7 +44,7 @@ function createPlatformProject(platform, testMatch) {
       ...testMatch,
     ],
     transform: {
-      '\\.mjs$': 'babel-jest',
+      ...createBabelTransform(platform),
       '\\.lottie$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -60,7 +66,7 @@ module.exports = {
         '<rootDir>/{dev,plugins,scripts,targets}/**/__tests__/*.test.js',
         '<rootDir>/test/integration/*.test.js',
       ],
-      transform: { '\\.m?js$': 'babel-jest' },
+      transform: createBabelTransform(),
       setupFilesAfterEnv: ['<rootDir>/test/setUpRuntime.js'],
     },
     createPlatformProject('ios', [
