@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { ARABIC_CATALOG } from '../ar';
 import { ENGLISH_CATALOG } from '../en';
 
@@ -43,4 +44,16 @@ test('every feminine key has a masculine key', () => {
   expect(ARABIC_KEYS.filter((key) => !ARABIC_KEYS.includes(key.replace('_female', '')))).toEqual(
     [],
   );
+});
+
+test('every literal key in the source is in the catalogs', () => {
+  const baseKeys = listBaseKeys(ENGLISH_KEYS);
+  const usedKeys = readdirSync('src', { recursive: true })
+    .filter((filePath) => filePath.endsWith('.js'))
+    .flatMap((filePath) => [
+      ...readFileSync(`src/${filePath}`, 'utf8').matchAll(/\bt\(\s*'([^']+)'/g),
+    ])
+    .map(([, key]) => key);
+
+  expect(usedKeys.filter((key) => !baseKeys.includes(key))).toEqual([]);
 });
