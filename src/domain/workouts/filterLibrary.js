@@ -19,6 +19,14 @@ function normalizeSpelling(text) {
     .replace(/ک/g, 'ك');
 }
 
+function matchesWord({ nameAr, nameEn, keywords, bodyArea }, word) {
+  const areaKeywords = normalizeSpelling(KEYWORDS_BY_AREA[bodyArea]).split(' ');
+  return (
+    normalizeSpelling(`${nameAr} ${nameEn} ${keywords}`).includes(word) ||
+    areaKeywords.some((keyword) => keyword.startsWith(word))
+  );
+}
+
 /** Returns the exercises that contain every word of `query`. A null `bodyArea` means all areas. */
 export function filterLibrary({ query = '', bodyArea = null, isJumpingExcluded = false }) {
   const words = normalizeSpelling(query)
@@ -29,9 +37,6 @@ export function filterLibrary({ query = '', bodyArea = null, isJumpingExcluded =
   return EXERCISE_LIBRARY.filter((exercise) => {
     if (bodyArea && exercise.bodyArea !== bodyArea) return false;
     if (isJumpingExcluded && exercise.hasJumping) return false;
-    const { nameAr, nameEn, keywords } = exercise;
-    const areaKeywords = KEYWORDS_BY_AREA[exercise.bodyArea];
-    const text = normalizeSpelling(`${nameAr} ${nameEn} ${keywords} ${areaKeywords}`);
-    return words.every((word) => text.includes(word));
+    return words.every((word) => matchesWord(exercise, word));
   });
 }
