@@ -1,5 +1,6 @@
 // Starts the services and provides them, with the query cache, theme and locale.
 import { QueryClientProvider } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -15,6 +16,7 @@ export default function AppProviders({ services, children }) {
   const { appearance, iconColor } = useStore(services.settings.store, (state) => state.settings);
   const systemAppearance = useColorScheme();
   const isDark = (appearance === 'system' ? systemAppearance : appearance) !== 'light';
+  const systemBarStyle = isDark ? 'light' : 'dark';
   const theme = useMemo(() => createTheme({ isDark, iconColor }), [isDark, iconColor]);
 
   useEffect(() => services.startAll(), [services]);
@@ -29,7 +31,8 @@ export default function AppProviders({ services, children }) {
       <QueryClientProvider client={queryClient}>
         <ThemeContext value={theme}>
           <LocaleContext value={services.settings.getLocale()}>
-            <StatusBar style={isDark ? 'light' : 'dark'} />
+            <StatusBar style={systemBarStyle} />
+            <NavigationBar style={systemBarStyle} />
             {children}
           </LocaleContext>
         </ThemeContext>
