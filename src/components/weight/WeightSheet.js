@@ -25,7 +25,8 @@ export default function WeightSheet({ storedEntry, onClose }) {
   const initialText = storedEntry ? formatWeightValue(storedEntry.kg) : '';
   const initialDate = storedEntry?.date ?? today;
   const [text, setText] = useState(initialText);
-  const [date, setDate] = useState(initialDate);
+  const [selectedDate, setSelectedDate] = useState(null);
+  const date = selectedDate ?? initialDate;
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const kg = parseWeightKg(text, units, storedEntry?.kg);
@@ -91,7 +92,7 @@ export default function WeightSheet({ storedEntry, onClose }) {
         onChangeText={setText}
         testID="weight-input"
       />
-      <EntryDateField date={date} onChange={setDate} />
+      <EntryDateField date={date} onChange={setSelectedDate} />
       {isConfirmingDelete && (
         <ConfirmDialog
           isDestructive

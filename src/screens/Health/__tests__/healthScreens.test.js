@@ -132,6 +132,15 @@ describe('Weight', () => {
     expect(screen.getByRole('button', { name: /^72.5 kg, 5 March 2026/ })).toBeVisible();
   });
 
+  test('dates an entry today when midnight passes in the open sheet', async () => {
+    const { controls } = await openNewEntry();
+    await performAction(() => controls.setTime('2027-01-14T00:02'));
+
+    await saveWeight('82.5');
+
+    expect(screen.getByTestId('weight-entry')).toHaveTextContent(/^82.5 kgToday/);
+  });
+
   test('explains a refused write and keeps the input', async () => {
     await openNewEntry({ deniedHealthTypes: ['write:weight'] });
 
