@@ -47,7 +47,7 @@ export default function GoalSheet({ name, onClose }) {
       {ramadanGoal && (
         <Notice
           icon="moon"
-          color="purple"
+          color="amber"
           message={t('settings.stepGoal.ramadanNotice', { steps: ramadanGoal })}
         />
       )}

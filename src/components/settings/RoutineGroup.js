@@ -1,5 +1,6 @@
 // Links to reminders, rest days and Ramadan mode, each with its current state.
 import { useLocale } from '../../context/LocaleContext';
+import { findOpenPeriod } from '../../domain/ramadan/ramadanPeriods';
 import { useToday } from '../../hooks/useClock';
 import { useAreRemindersOn } from '../../hooks/useReminders';
 import { useSettings } from '../../hooks/useSettings';
@@ -12,7 +13,6 @@ export default function RoutineGroup() {
   const today = useToday();
   const areRemindersOn = useAreRemindersOn();
   const restDayCount = restDates.filter((date) => date >= today).length;
-  const isRamadanModeOn = ramadanPeriods.some(({ endDate }) => endDate >= today);
 
   return (
     <RowGroup title={t('settings.groups.routine')}>
@@ -30,16 +30,16 @@ export default function RoutineGroup() {
       <LinkRow
         routeName="RestDays"
         icon="cafe"
-        iconColor="indigo"
-        title={t('settings.restDays')}
+        iconColor="cyan"
+        title={t('history.restDays.title')}
         value={restDayCount > 0 && t('common.days', { count: restDayCount })}
       />
       <LinkRow
         routeName="RamadanMode"
         icon="moon"
-        iconColor="purple"
-        title={t('settings.ramadanMode')}
-        value={t(isRamadanModeOn ? 'settings.on' : 'settings.off')}
+        iconColor="amber"
+        title={t('ramadan.title')}
+        value={t(findOpenPeriod(ramadanPeriods, today) ? 'settings.on' : 'settings.off')}
       />
     </RowGroup>
   );
