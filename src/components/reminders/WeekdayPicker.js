@@ -37,7 +37,7 @@ function WeekdayCheckbox({ weekday, isChecked, onPress }) {
 }
 
 export default function WeekdayPicker({ onChange }) {
-  const { t, formatWeekday } = useLocale();
+  const { t } = useLocale();
   const showToast = useToast();
   const { days } = useSettings().reminder;
 

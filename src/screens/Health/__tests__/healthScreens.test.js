@@ -86,6 +86,19 @@ describe('Health tab', () => {
     ).toBeVisible();
   });
 
+  test('inspects the oldest heart rate at the right edge in Arabic', async () => {
+    await openHealthTab({
+      settings: { language: 'ar' },
+      restingHeartRateSamples: heartRateSamples,
+    });
+
+    await performAction(() =>
+      fireGestureHandler(getByGestureTestId('heart-rate-chart-tap'), [{ x: 199 }]),
+    );
+
+    expect(screen.getByTestId('heart-rate-readout')).toHaveTextContent(/^60.*15 ديسمبر/);
+  });
+
   test('asks for a missing permission on its own card only', async () => {
     await openHealthTab({ provider: 'healthConnect', deniedHealthTypes: ['read:sleep'] });
 
