@@ -65,6 +65,18 @@ test.describe('with emitted locations', () => {
   });
 });
 
+test('a double tap on Start does not pause the walk', async ({ page, preview }) => {
+  await preview.openScenario({ settings: { language: 'en' } });
+  await page.getByTestId('open-walk').click();
+  await page.getByTestId('walk-start').click();
+
+  await page.waitForTimeout(100);
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(page.getByTestId('walk-pause')).toBeVisible();
+});
+
 test('a started walk moves by itself in a named scenario, and survives a reload', async ({
   page,
   preview,

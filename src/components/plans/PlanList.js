@@ -35,6 +35,7 @@ function RecommendedPlanHero({ plan, onPress }) {
           testID={`plan-${plan.key}`}
         />
       }
+      onPress={onPress}
     >
       <Row>
         <DifficultyChip difficulty={plan.difficulty} />

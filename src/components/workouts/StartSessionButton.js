@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { isSessionOfWorkout } from '../../domain/session/stateMachine';
 import { useAction } from '../../hooks/useAction';
 import { useSessionState } from '../../hooks/useWorkouts';
 import { Button, ConfirmDialog } from '../common';
@@ -12,9 +13,9 @@ export default function StartSessionButton({ workout, label, onStarted, ...butto
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
-  const unfinishedWorkout = useSessionState((state) => state.session?.workout);
+  const unfinishedSession = useSessionState((state) => state.session);
   const [isConfirming, setIsConfirming] = useState(false);
-  const isResumable = unfinishedWorkout?.id === workout.id;
+  const isResumable = unfinishedSession && isSessionOfWorkout(unfinishedSession, workout);
 
   function openPlayer() {
     setIsConfirming(false);
@@ -26,7 +27,7 @@ export default function StartSessionButton({ workout, label, onStarted, ...butto
 
   function handlePress() {
     if (isResumable) openPlayer();
-    else if (unfinishedWorkout) setIsConfirming(true);
+    else if (unfinishedSession) setIsConfirming(true);
     else start.run(workout);
   }
 
@@ -38,12 +39,12 @@ export default function StartSessionButton({ workout, label, onStarted, ...butto
         onPress={handlePress}
         {...buttonProps}
       />
-      {isConfirming && unfinishedWorkout && (
+      {isConfirming && unfinishedSession && (
         <ConfirmDialog
           icon="pause"
           title={t('session.unfinished.title')}
           message={t('session.unfinished.replaceMessage', {
-            name: formatWorkoutName(unfinishedWorkout, locale),
+            name: formatWorkoutName(unfinishedSession.workout, locale),
           })}
           confirmLabel={t('session.unfinished.startNew')}
           isLoading={start.isPending}

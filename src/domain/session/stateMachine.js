@@ -4,11 +4,11 @@
 // `phase` is 'ready', 'exercise', 'rest' or 'finished'. In 'ready' and 'rest', stepIndex is the step
 // that follows. A repetition step has a null deadlineMs. Pausing freezes the time at pausedAtMs, and
 // resuming shifts the phase by the length of the pause.
+import { DOUBLE_TAP_MS } from '../doubleTap';
 import { calculateKcalPerKg } from '../workouts/steps';
 
 export const REST_EXTENSION_SEC = 15;
 const GET_READY_SEC = 10;
-const DOUBLE_TAP_MS = 300;
 // A repetition step waits for the user, who can leave the phone with its screen on.
 const MAX_COUNTED_PHASE_MS = 600000;
 
@@ -18,6 +18,13 @@ export function getCurrentStep({ workout, stepIndex }) {
 
 export function isSessionRunning(session) {
   return session.phase !== 'finished' && session.pausedAtMs === null;
+}
+
+/** A custom workout whose steps were edited after `session` began no longer matches it. */
+export function isSessionOfWorkout(session, { id, steps }) {
+  return (
+    session.workout.id === id && JSON.stringify(session.workout.steps) === JSON.stringify(steps)
+  );
 }
 
 export function isRepStepActive(session) {

@@ -7,6 +7,7 @@ import {
   createSession,
   endSession,
   extendRest,
+  isSessionOfWorkout,
   pauseSession,
   resumeSession,
   returnToPreviousStep,
@@ -25,6 +26,16 @@ function getPlaybackAt(session, nowMs) {
 test('starts with a get-ready countdown of 10 s', () => {
   const session = createSession({ id: 'session-1', workout: TIMED_WORKOUT }, 0);
   expect(getPlaybackAt(session, 0)).toMatchObject({ phase: 'ready', remainingSec: 10 });
+});
+
+test.each([
+  ['a new name', { name: 'Night' }, true],
+  ['edited steps', { steps: [createTimedStep('squat')] }, false],
+  ['another id', { id: 'custom-2' }, false],
+])('isSessionOfWorkout compares a workout with %s', (_, changes, expected) => {
+  expect(isSessionOfWorkout(createRunningSession(), { ...TIMED_WORKOUT, ...changes })).toBe(
+    expected,
+  );
 });
 
 test.each([

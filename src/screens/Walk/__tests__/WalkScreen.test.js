@@ -83,7 +83,7 @@ describe('live', () => {
     const { controls } = await recordWalk(200);
     controls.setPermission('location', 'denied');
     await performAction(controls.reopenApp);
-    expect(screen.getByText(/no distance is being recorded/)).toBeVisible();
+    expect(screen.getByText(/No distance is recorded/)).toBeVisible();
   });
 
   test('explains why a recovered walk is paused', async () => {
