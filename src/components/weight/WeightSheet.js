@@ -35,6 +35,11 @@ export default function WeightSheet({ storedEntry, onClose }) {
       ? t('weight.entry.latest', { weight: formatWeight(latestEntry.kg) })
       : undefined;
 
+  // The opening animation can end after the sheet has unmounted.
+  function handleOpen() {
+    if (!storedEntry) inputRef.current?.focus();
+  }
+
   function handleSave() {
     setHasSubmitted(true);
     if (kg !== null) saveEntry.run({ kg, date });
@@ -76,7 +81,7 @@ export default function WeightSheet({ storedEntry, onClose }) {
       subtitle={t('weight.entry.subtitle', { storeName })}
       footer={footer}
       isDirty={text !== initialText || date !== initialDate}
-      onOpen={storedEntry ? undefined : () => inputRef.current.focus()}
+      onOpen={handleOpen}
       onClose={onClose}
     >
       {failure && <WriteFailureNotice failure={failure} />}
