@@ -1,4 +1,5 @@
 // The app. index.js passes native `adapters`; the preview and the tests pass fakes.
+import { StatusBar } from 'expo-status-bar';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import CelebrationHost from './src/components/celebrations/CelebrationHost';
 import DirectionRoot from './src/components/common/DirectionRoot';
@@ -27,7 +28,10 @@ export default function App({ adapters }) {
           </DirectionRoot>
         </AppProviders>
       ) : (
-        <FatalError kind="startupError" onRetry={retryStartup} />
+        <>
+          <StatusBar style="light" />
+          <FatalError kind="startupError" onRetry={retryStartup} />
+        </>
       )}
     </SafeAreaProvider>
   );

@@ -5,8 +5,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../context/LocaleContext';
 import { useTheme } from '../context/ThemeContext';
+import { useVisibleCelebration } from '../hooks/useCelebrations';
 import { useIsOnboardingComplete } from '../hooks/useSettings';
 import MainTabs from './MainTabs';
 import { ONBOARDING_ROUTE, STACK_ROUTES } from './routes';
@@ -33,6 +35,21 @@ function createNavigationTheme({ isDark, colors }) {
   };
 }
 
+// A celebration's aria-modal hides the screens under it from VoiceOver, but not from TalkBack.
+function ScreenContainer({ children }) {
+  const isCovered = Boolean(useVisibleCelebration());
+
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.container}
+    >
+      {children}
+    </View>
+  );
+}
+
 export default function RootNavigator() {
   const { direction } = useLocale();
   const theme = useTheme();
@@ -41,17 +58,23 @@ export default function RootNavigator() {
   useDeepLinks(navigationRef);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      direction={direction}
-      theme={createNavigationTheme(theme)}
-      documentTitle={{ enabled: false }}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {routes.map((route) => (
-          <Stack.Screen key={route.name} navigationKey={routes[0].name} {...route} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <ScreenContainer>
+      <NavigationContainer
+        ref={navigationRef}
+        direction={direction}
+        theme={createNavigationTheme(theme)}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {routes.map((route) => (
+            <Stack.Screen key={route.name} navigationKey={routes[0].name} {...route} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,13 +1,42 @@
-// The scrim under a dialog or sheet. iOS cannot present two sibling modals, so a dialog that opens
-// from a sheet is rendered inside that sheet.
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+// A dialog or sheet over a scrim. iOS cannot present sibling Modals, and stays blocked after nested
+// Modals unmount together. So render a dialog that opens from a sheet inside that sheet: it is then
+// drawn as a further layer of the sheet's Modal.
+import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useStyles } from '../../context/ThemeContext';
 import { useCelebrationSuspension } from '../../hooks/useCelebrations';
 import DirectionRoot from './DirectionRoot';
 import ToastView from './ToastView';
 
-export default function ModalLayer({ label, onClose, style, children }) {
+// The Modal has no animationType, because iOS drops a presentation during an animated dismissal.
+const FADE_IN_STYLE = { animationName: { from: { opacity: 0 } }, animationDuration: 200 };
+
+// { depth, setNestedLayers } for a layer inside another one.
+const NestingContext = createContext(null);
+
+function Layer({ isCovered, onClose, style, children }) {
   const styles = useStyles(createStyles);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Animated.View
+      aria-hidden={isCovered}
+      onAccessibilityEscape={() => onClose()}
+      style={[StyleSheet.absoluteFill, FADE_IN_STYLE]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <View style={[styles.content, style]}>{children}</View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+function LayerStack({ rootLayer }) {
+  const [nestedLayers, setNestedLayers] = useState({});
+  const layers = [rootLayer, ...Object.values(nestedLayers).filter(Boolean)];
+  const topLayer = layers.at(-1);
   // A celebration would be drawn under the modal.
   useCelebrationSuspension();
 
@@ -16,19 +45,33 @@ export default function ModalLayer({ label, onClose, style, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
+      aria-label={topLayer.label}
+      onRequestClose={() => topLayer.onClose()}
     >
       <DirectionRoot>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
-          <View style={[styles.content, style]}>{children}</View>
-        </KeyboardAvoidingView>
+        {layers.map((layer, index) => (
+          <NestingContext key={index} value={{ depth: index + 1, setNestedLayers }}>
+            <Layer {...layer} isCovered={layer !== topLayer} />
+          </NestingContext>
+        ))}
         <ToastView isCopy />
       </DirectionRoot>
     </Modal>
   );
+}
+
+function NestedLayer({ layer, depth, setNestedLayers }) {
+  useLayoutEffect(() => {
+    setNestedLayers((layers) => ({ ...layers, [depth]: layer }));
+    return () => setNestedLayers((layers) => ({ ...layers, [depth]: null }));
+  }, [layer, depth, setNestedLayers]);
+  return null;
+}
+
+/** The props are `label`, `onClose`, `style` and `children`. */
+export default function ModalLayer(layer) {
+  const nesting = useContext(NestingContext);
+  return nesting ? <NestedLayer layer={layer} {...nesting} /> : <LayerStack rootLayer={layer} />;
 }
 
 const createStyles = (colors) =>

@@ -20,6 +20,15 @@ function SheetFooter(footerProps) {
   return <BottomSheetFooter {...footerProps}>{useContext(FooterContext)}</BottomSheetFooter>;
 }
 
+// Screen readers announce the library's background and handle as sliders with English labels.
+function SheetBackground() {
+  return <View style={useStyles(createStyles).background} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles(createStyles).handle} />;
+}
+
 export default function Sheet({
   title,
   subtitle,
@@ -57,12 +66,14 @@ export default function Sheet({
       <FooterContext value={footerView}>
         <BottomSheet
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           enablePanDownToClose={!isDirty}
           enableOverDrag={false}
           overDragResistanceFactor={0}
           topInset={insets.top + spacing.lg}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           footerComponent={SheetFooter}
           onChange={handleIndexChange}
           onClose={onClose}
@@ -98,12 +109,21 @@ export default function Sheet({
 const createStyles = (colors) =>
   StyleSheet.create({
     background: {
-      borderRadius: 0,
+      position: 'absolute',
+      inset: 0,
       borderTopStartRadius: radii.sheet,
       borderTopEndRadius: radii.sheet,
       backgroundColor: colors.surface,
     },
-    handle: { width: 40, backgroundColor: colors.onSurfaceVariant, opacity: 0.4 },
+    handle: {
+      alignSelf: 'center',
+      width: 40,
+      height: 4,
+      marginVertical: 10,
+      borderRadius: radii.round,
+      backgroundColor: colors.onSurfaceVariant,
+      opacity: 0.4,
+    },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
     titles: { flex: 1 },
     footer: {

@@ -25,9 +25,11 @@ export default function StepperRow({ title, subtitle, value, isAtMinimum, isAtMa
           isDisabled={isAtMinimum}
           onPress={() => onStep(-1)}
         />
-        <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.value}>
-          {value}
-        </AppText>
+        <View accessible aria-live="polite" style={styles.value}>
+          <AppText variant="cardTitle" align="center">
+            {value}
+          </AppText>
+        </View>
         <IconButton
           icon="add"
           label={t('common.increase', { title })}

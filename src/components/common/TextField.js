@@ -11,7 +11,7 @@ import Row from './Row';
 export default function TextField({ label, unit, hint, error, onBlur, style, ...inputProps }) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
-  const { isRtl } = useLocale();
+  const { t, isRtl } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
   const footnote = error || hint;
 
@@ -33,6 +33,8 @@ export default function TextField({ label, unit, hint, error, onBlur, style, ...
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.accent}
           returnKeyType="done"
+          // iOS number pads have no return key, and the label of the added button defaults to English.
+          inputAccessoryViewButtonLabel={t('common.done')}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           // Unlike in a Text, textAlign is physical in a TextInput.
