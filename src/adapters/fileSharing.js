@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { trackSystemPrompt } from './systemPrompt';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 // expo-document-picker copies each picked file into this cache directory.
@@ -14,7 +15,8 @@ export const fileSharing = {
    * Opens the share sheet and resolves when it closes, also after a cancellation. `uri` is a
    * file:// URI, or on iOS also a path. Android rejects while another share is open.
    */
-  shareFile: ({ uri, mimeType, dialogTitle }) => shareAsync(uri, { mimeType, dialogTitle }),
+  shareFile: ({ uri, mimeType, dialogTitle }) =>
+    trackSystemPrompt(shareAsync(uri, { mimeType, dialogTitle })),
 
   /** Writes `text` as UTF-8 to a temporary file and resolves with its URI. */
   async writeTextFile({ fileName, text }) {
@@ -26,7 +28,9 @@ export const fileSharing = {
 
   /** Resolves with { sizeBytes, readText() }, or null after a cancellation. */
   async pickTextFile() {
-    const { canceled, assets } = await getDocumentAsync({ type: TEXT_MIME_TYPES });
+    const { canceled, assets } = await trackSystemPrompt(
+      getDocumentAsync({ type: TEXT_MIME_TYPES }),
+    );
     if (canceled) return null;
     const file = new File(assets[0].uri);
     return { sizeBytes: file.size, readText: () => file.text() };

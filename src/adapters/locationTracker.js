@@ -12,6 +12,7 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { toPermissionState } from './permissionState';
+import { trackSystemPrompt } from './systemPrompt';
 
 export const LOCATION_TASK_NAME = 'walk-location';
 
@@ -47,7 +48,7 @@ export const locationTracker = {
     return permission.granted && isApproximate ? 'approximate' : toPermissionState(permission);
   },
 
-  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+  requestPermission: () => trackSystemPrompt(Location.requestForegroundPermissionsAsync()),
 
   // iOS has no public link to Location Services.
   openLocationSettings: () =>

@@ -2,6 +2,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { toPermissionState } from './permissionState';
+import { trackSystemPrompt } from './systemPrompt';
 
 const CHANNEL_ID = 'reminders';
 // iOS converts a date to a delay in whole seconds and rejects a delay of 0.
@@ -38,7 +39,7 @@ export const notifier = {
   /** Android shows the prompt only once a channel exists. */
   async requestPermission({ channelName }) {
     await updateChannel(channelName);
-    return toPermissionState(await Notifications.requestPermissionsAsync());
+    return toPermissionState(await trackSystemPrompt(Notifications.requestPermissionsAsync()));
   },
 
   /** Schedules one notification at the Date `time`. It replaces a pending one with the same `id`. */

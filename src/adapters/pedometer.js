@@ -2,6 +2,7 @@
 import { Pedometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { toPermissionState } from './permissionState';
+import { trackSystemPrompt } from './systemPrompt';
 
 // Android reports 1 for the first event of a subscription, before any step is taken.
 const INITIAL_COUNT = Platform.OS === 'android' ? 1 : 0;
@@ -16,7 +17,8 @@ export const pedometer = {
   getPermissionState,
 
   async requestPermission() {
-    if (await Pedometer.isAvailableAsync()) await Pedometer.requestPermissionsAsync();
+    if (!(await Pedometer.isAvailableAsync())) return;
+    await trackSystemPrompt(Pedometer.requestPermissionsAsync());
   },
 
   /** Calls `listener` with the steps since subscribing. Returns the unsubscribe function. */

@@ -1,12 +1,15 @@
 import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { appIcon } from '../appIcon';
+import { fileSharing } from '../fileSharing';
 import { settingsSync } from '../settingsSync';
 
 jest.mock('expo-alternate-app-icons', () => ({
   getAppIconName: jest.fn(),
   setAlternateAppIcon: jest.fn(),
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -33,6 +36,20 @@ test('does not switch when MainActivity itself was launched', async () => {
   await appIcon.setIconColor('blue');
 
   expect(setAlternateAppIcon).not.toHaveBeenCalled();
+});
+
+test('switches only after the document picker has closed', async () => {
+  getAppIconName.mockReturnValue('Purple');
+  getDocumentAsync.mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 1000, { canceled: true })),
+  );
+  fileSharing.pickTextFile();
+
+  await appIcon.setIconColor('blue');
+  await jest.advanceTimersByTimeAsync(1000);
+  await appIcon.setIconColor('orange');
+
+  expect(setAlternateAppIcon.mock.calls).toEqual([['Orange']]);
 });
 
 test('pushes to the file that Auto Backup includes', async () => {

@@ -162,6 +162,15 @@ describe('backgroundRefresh', () => {
     expect(services.refreshAllInBackground).toHaveBeenCalledTimes(1);
   });
 
+  test('overlapping runs of the task share one refresh', async () => {
+    const services = await registerWithAccess('granted');
+    const [, runTask] = defineTask.mock.lastCall;
+
+    await Promise.all([runTask(), runTask()]);
+
+    expect(services.refreshAllInBackground).toHaveBeenCalledTimes(1);
+  });
+
   test('does not observe HealthKit before access is granted', async () => {
     await registerWithAccess('notRequested');
 

@@ -4,6 +4,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { appState } from '../appState';
 import { logger } from '../logger';
+import { refreshServices } from './refreshServices';
 import { observeSteps } from './stepObserver';
 
 const TASK_NAME = 'background-refresh';
@@ -25,9 +26,9 @@ function waitForHealthAccess(statusStore) {
 
 /** Call once, at module scope. */
 export function registerBackgroundRefresh(loadAppServices) {
-  async function refreshServices() {
+  async function runTask() {
     try {
-      await (await loadAppServices()).refreshAllInBackground();
+      await refreshServices(await loadAppServices());
       return BackgroundTaskResult.Success;
     } catch (error) {
       logger.logError(`Task ${TASK_NAME} failed`, error);
@@ -40,11 +41,11 @@ export function registerBackgroundRefresh(loadAppServices) {
     await waitForHealthAccess(activity.statusStore);
     // In the foreground the services poll the health store themselves.
     await observeSteps(() => {
-      if (!appState.isForeground()) refreshServices();
+      if (!appState.isForeground()) runTask();
     });
   }
 
-  defineTask(TASK_NAME, refreshServices);
+  defineTask(TASK_NAME, runTask);
   Promise.all([
     registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MIN }),
     startStepObserver(),

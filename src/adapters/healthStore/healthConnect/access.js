@@ -8,6 +8,7 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 import { logger } from '../../logger';
+import { trackSystemPrompt } from '../../systemPrompt';
 import { hasPermission, initializeClient } from './client';
 
 // Health Connect does not distinguish a refusal from a prompt that was never shown.
@@ -49,11 +50,11 @@ export const accessMethods = {
   async requestAccess() {
     if (!(await isProviderAvailable())) return;
     await initializeClient();
-    await requestPermission(DATA_PERMISSIONS);
+    await trackSystemPrompt(requestPermission(DATA_PERMISSIONS));
     await AsyncStorage.setItem(HAS_REQUESTED_KEY, 'true');
     if (!(await hasPermission('read', 'Steps'))) return;
     // Older providers lack these two features, and the library has no feature check.
-    await requestPermission(OPTIONAL_PERMISSIONS).catch((error) =>
+    await trackSystemPrompt(requestPermission(OPTIONAL_PERMISSIONS)).catch((error) =>
       logger.logError('Requesting OPTIONAL_PERMISSIONS failed', error),
     );
   },
