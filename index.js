@@ -1,7 +1,6 @@
 // Production entry: passes the native adapters to App and registers the background tasks.
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import App from './App';
 import { createNativeAdapters } from './src/adapters';
 import { registerBackgroundRefresh } from './src/adapters/backgroundRefresh';
 import { registerLocationTask } from './src/adapters/locationTask';
@@ -16,5 +15,11 @@ registerLocationTask(loadAppServices);
 registerBackgroundRefresh(loadAppServices);
 registerWidgetTask(loadAppServices);
 
+// A default import is evaluated at once, which would load the user interface for every such task.
+function Root() {
+  const App = require('./App').default;
+  return <App adapters={adapters} />;
+}
+
 preventAutoHideAsync();
-registerRootComponent(() => <App adapters={adapters} />);
+registerRootComponent(Root);

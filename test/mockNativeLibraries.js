@@ -49,7 +49,6 @@ jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/R
 jest.mock('react-native-localize', () => ({ uses24HourClock: () => true }));
 jest.mock('expo-alternate-app-icons', () => ({ getAppIconName: () => null }));
 jest.mock('expo-audio', () => ({}));
-jest.mock('react-native-maps', () => ({}));
 
 // iOS only.
 jest.mock('@kingstinct/react-native-healthkit', () => ({

@@ -10,13 +10,18 @@ import { fileSharing } from './fileSharing';
 import { healthStore } from './healthStore';
 import { locationTracker } from './locationTracker';
 import { logger } from './logger';
-import MapView from './MapView';
 import { notifier } from './notifier';
 import { pedometer } from './pedometer';
 import { settingsSync } from './settingsSync';
 import { systemSettings } from './systemSettings';
 import { watchConnectivity } from './watchConnectivity';
 import { widgetPublisher } from './widgetPublisher';
+
+// Loads react-native-maps with the first map instead of at launch.
+function LazyMapView(mapProps) {
+  const MapView = require('./MapView').default;
+  return <MapView {...mapProps} />;
+}
 
 export function createNativeAdapters() {
   return {
@@ -30,7 +35,7 @@ export function createNativeAdapters() {
     keyValueStore: AsyncStorage,
     locationTracker,
     logger,
-    MapView,
+    MapView: LazyMapView,
     notifier,
     openDatabase: () => openDatabaseAsync('mamsha.db'),
     pedometer,

@@ -51,6 +51,7 @@ test('a first launch goes through onboarding to Today with the health store tota
 });
 
 describe('a background launch, which does not mount App', () => {
+  const loadReanimated = jest.fn();
   let appRegistry;
   let database;
 
@@ -61,8 +62,13 @@ describe('a background launch, which does not mount App', () => {
     database = await openAppDatabase(openDatabase);
     await insertActiveWalk(database, createWalk('walk-1', Date.now()));
     jest.resetModules();
+    jest.doMock('react-native-reanimated', loadReanimated);
     appRegistry = runEntry('background');
     await jest.advanceTimersByTimeAsync(0);
+  });
+
+  test('does not load the animation library', () => {
+    expect(loadReanimated).not.toHaveBeenCalled();
   });
 
   test('the location task adds its fixes to the stored walk', async () => {
