@@ -37,6 +37,16 @@ module.exports = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: features.entitlements,
+    // The HealthKit library and expo-widgets use UserDefaults without declaring it. The reasons are
+    // data of the app itself and data of its app group.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       ...features.infoPlist,

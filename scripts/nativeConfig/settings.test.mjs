@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { application, entitlements, infoPlist, readText } from './readProject.mjs';
+import configPlugins from 'expo/config-plugins.js';
+import { application, entitlements, infoPlist, manifest, readText } from './readProject.mjs';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 
@@ -38,6 +39,11 @@ test('iOS declares the alternate icons', () => {
     readText('ios/Mamsha.xcodeproj/project.pbxproj'),
     /ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES = [^;]*Blue[^;]*Orange[^;]*Purple/,
   );
+});
+
+test('Expo CLI finds the activity to launch behind the aliases', () => {
+  const activity = configPlugins.AndroidConfig.Manifest.getRunnableActivity({ manifest });
+  assert.equal(activity.$['android:name'], '.MainActivity');
 });
 
 test('Android launches through four aliases, of which only the green one is enabled', () => {

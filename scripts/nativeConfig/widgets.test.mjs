@@ -64,6 +64,14 @@ test('the phone app has the app group', () => {
   assert.deepEqual(entitlements[APP_GROUPS_KEY], [APP_GROUP]);
 });
 
+for (const directory of ['ios/Mamsha', 'targets/watch', 'targets/watch-complication']) {
+  test(`the privacy manifest in ${directory} declares the app group's UserDefaults`, () => {
+    const [apiType] = readPlist(`${directory}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes;
+    assert.equal(apiType.NSPrivacyAccessedAPIType, 'NSPrivacyAccessedAPICategoryUserDefaults');
+    assert.ok(apiType.NSPrivacyAccessedAPITypeReasons.includes('1C8F.1'));
+  });
+}
+
 test('the watch stores the snapshot in the app group', () => {
   assert.ok(
     readText('targets/_shared/SnapshotStorage.swift').includes(`suiteName: "${APP_GROUP}"`),
