@@ -37,7 +37,9 @@ export function createNativeAdapters() {
     logger,
     MapView: LazyMapView,
     notifier,
-    openDatabase: () => openDatabaseAsync('mamsha.db'),
+    // By default a start-up retry shares the native handle of the failed attempt, and Android closes
+    // that handle when the first connection is garbage collected.
+    openDatabase: () => openDatabaseAsync('mamsha.db', { useNewConnection: true }),
     pedometer,
     settingsSync,
     systemSettings,
