@@ -70,9 +70,14 @@ module.exports = {
   extra: features.extra,
   plugins: [
     // Mods run in reverse order, so the project's plugins come first and see the final files.
+    './plugins/withBackgroundLaunch',
     ...features.projectPlugins,
     ...features.plugins,
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // An app built with Xcode 27 fails at launch without the scene life cycle.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     // The layout direction follows settings.language, so the system must not mirror views itself.
     ['expo-localization', { supportsRTL: false, supportedLocales: ['ar', 'en'] }],
     [

@@ -56,3 +56,11 @@ test('Android requests no storage, overlay or microphone permission', () => {
 test('Android has the minSdkVersion that Health Connect needs', () => {
   assert.match(readText('android/gradle.properties'), /android\.minSdkVersion=26/);
 });
+
+test('iOS adopts the scene life cycle', () => {
+  assert.ok(infoPlist.UIApplicationSceneManifest);
+});
+
+test('iOS starts the JavaScript runtime without a scene', () => {
+  assert.match(readText('ios/Mamsha/AppDelegate.swift'), /rootViewFactory\.initializeReactHost\(/);
+});
