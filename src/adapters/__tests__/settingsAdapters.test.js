@@ -141,7 +141,7 @@ describe('backgroundRefresh', () => {
   async function registerWithAccess(accessState) {
     const services = {
       activity: { statusStore: createStore(() => ({ accessState })) },
-      refreshAllInBackground: jest.fn(),
+      refreshAllInBackground: jest.fn(async () => {}),
     };
     registerBackgroundRefresh(async () => services);
     await jest.advanceTimersByTimeAsync(0);
