@@ -5,6 +5,9 @@ import { fontFamilies, typography } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 
+// Tabular Arabic-Indic digits are too wide for other text, where they read as separate numbers.
+const TABULAR_VARIANTS = ['timer', 'counter'];
+
 /**
  * `variant` is a key of `typography`, `color` a key of `colors` and `align` 'start', 'center' or
  * 'end'. `isFixedSize` ignores the system text size, for text inside a drawing.
@@ -29,7 +32,7 @@ export default function AppText({
       style={[
         isFixedSize ? { fontSize, lineHeight } : sizeStyles[variant],
         styles[align],
-        weight === 'extraBold' && styles.tabularDigits,
+        TABULAR_VARIANTS.includes(variant) && styles.tabularDigits,
         { color: colors[color], fontFamily: fontFamilies[weight], writingDirection: direction },
         style,
       ]}
