@@ -71,3 +71,9 @@ test('pulls null after a clear', async () => {
 
   expect(await settingsSync.pull()).toBeNull();
 });
+
+test('a clear leaves a file that replaces the previous backup', async () => {
+  await settingsSync.clear();
+
+  expect(await new File(Paths.document, 'settings.json').text()).toBe('null');
+});

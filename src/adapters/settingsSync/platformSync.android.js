@@ -15,10 +15,8 @@ export const settingsSync = {
 
   push: async (settings) => getSettingsFile().write(JSON.stringify(settings)),
 
-  async clear() {
-    const file = getSettingsFile();
-    if (file.exists) file.delete();
-  },
+  // Android can decline a backup without files, which would keep the previous one in the cloud.
+  clear: async () => getSettingsFile().write('null'),
 
   // Auto Backup restores the file before the first launch and never changes it afterwards.
   subscribe: () => () => {},
