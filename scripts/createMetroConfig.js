@@ -4,9 +4,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('lottie');
-  // inlineRequires evaluates a module at its first use, which keeps unused screens out of launch.
+  // inlineRequires evaluates a named import at its first use; a default import stays eager. Babel's
+  // module transform emits less bytecode than Metro's, which adds a getter for every export.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return config;
 }
