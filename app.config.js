@@ -80,6 +80,7 @@ module.exports = {
     ],
     // The layout direction follows settings.language, so the system must not mirror views itself.
     ['expo-localization', { supportsRTL: false, supportedLocales: ['ar', 'en'] }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     [
       'expo-splash-screen',
       { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
