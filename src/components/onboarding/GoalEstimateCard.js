@@ -11,7 +11,7 @@ export default function GoalEstimateCard({ stepGoal }) {
   const distanceM = stepGoal * estimateStrideM(useSettings().heightCm);
 
   return (
-    <Card latticeColor="accent" testID="goal-estimate">
+    <Card testID="goal-estimate">
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {t('onboarding.goal.estimate')}
       </AppText>

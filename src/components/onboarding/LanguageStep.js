@@ -4,7 +4,8 @@ import { sizes } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useSettingsUpdate } from '../../hooks/useSettings';
-import { AppText, BrandMark, Card, ChoiceTile, IconTile, Row, StarHero } from '../common';
+import { AppText, BrandMark, Card, ChoiceTile, IconTile, Row } from '../common';
+import OnboardingHero from './OnboardingHero';
 import OnboardingStep from './OnboardingStep';
 
 const LANGUAGES = ['ar', 'en'];
@@ -23,9 +24,9 @@ export default function LanguageStep({ header, onNext }) {
     <OnboardingStep
       header={header}
       hero={
-        <StarHero color="accent">
+        <OnboardingHero color="accent">
           <BrandMark size={116} fill={colors.accent} />
-        </StarHero>
+        </OnboardingHero>
       }
       title={t('common.appName')}
       message={t('onboarding.language.tagline')}

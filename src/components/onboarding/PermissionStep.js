@@ -2,7 +2,8 @@
 import { useLocale } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/useAction';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
-import { Icon, Notice, StarHero } from '../common';
+import { Icon, Notice } from '../common';
+import OnboardingHero from './OnboardingHero';
 import OnboardingStep from './OnboardingStep';
 
 const APPEARANCES = {
@@ -27,9 +28,9 @@ export default function PermissionStep({
     <OnboardingStep
       header={header}
       hero={
-        <StarHero color={color}>
+        <OnboardingHero color={color}>
           <Icon name={icon} size={72} color={color} />
-        </StarHero>
+        </OnboardingHero>
       }
       title={t(`onboarding.${permission}.title`, { storeName })}
       message={t(`onboarding.${permission}.message`)}
