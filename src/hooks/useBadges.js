@@ -1,6 +1,10 @@
-// Subscriptions to the badge stores.
+// Subscriptions to the badge stores, and the history that badges leave out.
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { addDaysToDate, getWeekRange } from '../domain/dates';
+import { useDaySummary } from './useActivity';
+import { useToday } from './useClock';
+import { useSettings } from './useSettings';
 
 /** Returns the awards, newest first, or null until they have been read. */
 export function useBadgeAwards() {
@@ -19,4 +23,12 @@ export function useBadgeTotals(selectValue) {
   const { badges } = useServices();
   const eventTotals = useStore(badges.store, (state) => state.eventTotals);
   return useStore(badges.stepStore, ({ totals }) => selectValue({ ...totals, ...eventTotals }));
+}
+
+/** True in the week of installDate when the day before it met the goal and is not counted. */
+export function useHasUncountedStreak() {
+  const today = useToday();
+  const { installDate, isEarlierHistoryCounted } = useSettings();
+  const { goalMet } = useDaySummary(addDaysToDate(installDate, -1));
+  return goalMet && !isEarlierHistoryCounted && installDate >= getWeekRange(today).startDate;
 }

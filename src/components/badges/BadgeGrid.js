@@ -29,7 +29,7 @@ function BadgeSection({ name, awardsByKey, isMedalDeferred }) {
     <>
       <SectionHeader
         title={t(`badges.sections.${name}`)}
-        detail={t('badges.fraction', { value: earnedCount, target: badges.length })}
+        detail={t('common.fraction', { value: earnedCount, target: badges.length })}
       />
       <View style={styles.tiles}>
         {tiles.map(({ badge, award }) => (

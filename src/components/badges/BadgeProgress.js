@@ -28,7 +28,7 @@ export default function BadgeProgress({ badge }) {
           {t(`badges.progress.${badge.kind}`)}
         </AppText>
         <AppText variant="caption" weight="bold" style={styles.shrinkable}>
-          {t('badges.fraction', figures)}
+          {t('common.fraction', figures)}
         </AppText>
       </Row>
       <ProgressBar progress={value / target} />

@@ -30,7 +30,7 @@ function LiveProgress({ challenge, remainingDayCount, isCompact, targetTestID })
   }
 
   return (
-    <View style={styles.progress}>
+    <View>
       <Row isWrapping style={styles.figures}>
         <AppText variant={isCompact ? 'heading' : 'title'}>{formatNumber(steps)}</AppText>
         <AppText
@@ -41,11 +41,17 @@ function LiveProgress({ challenge, remainingDayCount, isCompact, targetTestID })
         >
           {t('challenges.target', { target: targetSteps })}
         </AppText>
+      </Row>
+      <Row>
+        <ProgressBar
+          progress={steps / targetSteps}
+          height={isCompact ? 6 : 10}
+          style={styles.bar}
+        />
         <AppText variant="caption" weight="bold" color="accent">
           {formatPercent(Math.floor((steps * 100) / targetSteps))}
         </AppText>
       </Row>
-      <ProgressBar progress={steps / targetSteps} height={isCompact ? 6 : 10} />
       <AppText variant="caption" color={isReached ? 'accent' : 'onSurfaceVariant'}>
         {formatRequirement()}
       </AppText>
@@ -77,7 +83,7 @@ export default function ChallengeProgress({ challenge, isCompact = false, target
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  progress: { gap: spacing.sm },
-  figures: { alignItems: 'baseline', rowGap: 0, marginBottom: -spacing.xs },
-  target: { flexGrow: 1, flexShrink: 1 },
+  figures: { alignItems: 'baseline', rowGap: 0 },
+  target: { flexShrink: 1 },
+  bar: { flex: 1 },
 });

@@ -11,13 +11,13 @@ import PeriodTotalsCard from './PeriodTotalsCard';
 
 const CHANGE_ICONS = { '-1': 'arrow-down', 0: 'remove', 1: 'arrow-up' };
 
-function Figure({ label, value, align, testID }) {
+function Figure({ label, value, testID }) {
   return (
     <View accessible>
-      <AppText variant="caption" color="onSurfaceVariant" align={align}>
+      <AppText variant="caption" color="onSurfaceVariant">
         {label}
       </AppText>
-      <AppText variant="title" align={align} testID={testID}>
+      <AppText variant="title" testID={testID}>
         {useLocale().formatNumber(value)}
       </AppText>
     </View>
@@ -56,7 +56,6 @@ export default function PeriodOverview({ period, date, onOpenMonth }) {
           <Figure
             label={t('history.dailyAverage')}
             value={statistics.averageSteps}
-            align="end"
             testID="history-average"
           />
         </Row>

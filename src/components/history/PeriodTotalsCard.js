@@ -34,7 +34,7 @@ export default function PeriodTotalsCard({ statistics }) {
     <Card>
       <CardHeader icon="checkmark-circle" title={t('history.goalDays')}>
         <AppText weight="bold" color="onSurfaceVariant">
-          {t('history.fraction', { part: goalDayCount, total: dayCount })}
+          {t('common.fraction', { value: goalDayCount, target: dayCount })}
         </AppText>
       </CardHeader>
       <ProgressBar progress={goalDayCount / dayCount} />

@@ -1,11 +1,9 @@
 // What today still needs for the streak, and the longest streak when it is not the current one.
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
-import { addDaysToDate } from '../../domain/dates';
-import { isCountedDate } from '../../domain/progress';
 import { useDaySummary, useProgress } from '../../hooks/useActivity';
+import { useHasUncountedStreak } from '../../hooks/useBadges';
 import { useToday } from '../../hooks/useClock';
-import { useSettings } from '../../hooks/useSettings';
 import { AppText, Row } from '../common';
 
 function StatusText({ color = 'onSurfaceVariant', children }) {
@@ -27,11 +25,9 @@ function LiveGoalStatus() {
 
 export default function StreakStatus() {
   const { t } = useLocale();
-  const settings = useSettings();
-  const yesterday = useDaySummary(addDaysToDate(useToday(), -1));
   const currentStreak = useProgress((progress) => progress.currentStreak);
   const bestStreak = useProgress((progress) => progress.bestStreak);
-  const hasUncountedStreak = yesterday.goalMet && !isCountedDate(settings, yesterday.date);
+  const hasUncountedStreak = useHasUncountedStreak();
 
   return (
     <Row isWrapping style={styles.row}>

@@ -18,12 +18,13 @@ import {
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
-import { useBadgeAwardsQuery } from '../../hooks/useBadges';
+import { useBadgeAwardsQuery, useHasUncountedStreak } from '../../hooks/useBadges';
 
 export default function BadgesScreen({ navigation }) {
   const { t } = useLocale();
   const { activity } = useServices();
   const awardsQuery = useBadgeAwardsQuery();
+  const hasUncountedStreak = useHasUncountedStreak();
 
   const header = (
     <TabHeader title={t('common.tabs.badges')}>
@@ -40,18 +41,17 @@ export default function BadgesScreen({ navigation }) {
 
   function renderAwards(awards) {
     const hasAwards = awards.length > 0;
+    const isHistoryOfferFirst = !hasAwards || hasUncountedStreak;
     return (
       <>
         {hasAwards ? (
           <ClosestBadgeCard awards={awards} />
         ) : (
-          <>
-            <Notice icon="ribbon-outline" color="purple" message={t('badges.empty')} />
-            <EarlierHistoryCard />
-          </>
+          <Notice icon="ribbon-outline" color="purple" message={t('badges.empty')} />
         )}
+        {isHistoryOfferFirst && <EarlierHistoryCard />}
         <BadgeGrid awards={awards} />
-        {hasAwards && <EarlierHistoryCard style={styles.lastCard} />}
+        {!isHistoryOfferFirst && <EarlierHistoryCard style={styles.lastCard} />}
       </>
     );
   }

@@ -51,10 +51,7 @@ export default function ChallengesScreen() {
           <CurrentChallengeCard period="week" targetTestID="weekly-target" />
           <CurrentChallengeCard period="month" targetTestID="monthly-target" />
         </ActivityGate>
-        <SectionHeader
-          title={t('challenges.results.title')}
-          detail={results.length > 0 && summary}
-        />
+        <SectionHeader title={t('challenges.results.title')} detail={wonCount > 0 && summary} />
       </View>
     );
 

@@ -1,5 +1,5 @@
 // Marks rest days. Every change is stored at once.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
@@ -37,9 +37,11 @@ export default function RestDaysScreen() {
           {t('history.restDays.explanation')}
         </AppText>
         <ProgressBar progress={markedCount / MAX_REST_DAY_COUNT} color="cyan" />
-        <AppText variant="caption" weight="bold" aria-live="polite" testID="rest-day-count">
-          {t('history.restDays.marked', { marked: markedCount, max: MAX_REST_DAY_COUNT })}
-        </AppText>
+        <View accessible aria-live="polite">
+          <AppText variant="caption" weight="bold" testID="rest-day-count">
+            {t('history.restDays.marked', { marked: markedCount, max: MAX_REST_DAY_COUNT })}
+          </AppText>
+        </View>
       </Card>
       <RestDayCalendar
         restDates={restDates}

@@ -44,7 +44,10 @@ describe('content', () => {
   });
 
   test('explains a met day before installDate that the streak leaves out', async () => {
-    await renderApp({ stepSamples: createSamplesByDate({ '2027-01-12': 8000 }) });
+    await renderApp({
+      installDate: '2027-01-11',
+      stepSamples: createSamplesByDate({ '2027-01-10': 8000 }),
+    });
 
     expect(screen.getByText('To count your earlier days too, open Badges.')).toBeVisible();
   });
