@@ -1,32 +1,19 @@
 // Pause or resume, and stop. Stopping saves at once, except that a short walk is offered for discard.
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
-import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
 import { useAction } from '../../hooks/useAction';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRecordingStart, useWalkStatus } from '../../hooks/useWalk';
 import { Button, Row } from '../common';
 import ShortWalkDialog from './ShortWalkDialog';
-
-/** Pause appears where Start and Resume were, so a double tap on either would pause unnoticed. */
-function useIsPauseBlocked(isPaused) {
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasDelayElapsed(true), DOUBLE_TAP_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasDelayElapsed(false);
-    };
-  }, [isPaused]);
-  return !isPaused && !hasDelayElapsed;
-}
 
 export default function WalkControls({ onDiscarded }) {
   const { t } = useLocale();
   const { walk } = useServices();
   const isPaused = useWalkStatus() === 'paused';
-  const isPauseBlocked = useIsPauseBlocked(isPaused);
+  const pauseGuardStyle = useDoubleTapGuard(!isPaused);
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const resume = useRecordingStart();
   const stop = useAction(walk.stopWalk, { onSuccess: (isSaved) => setIsDiscardOffered(!isSaved) });
@@ -48,7 +35,7 @@ export default function WalkControls({ onDiscarded }) {
       <Button
         isDisabled={isEnding}
         isLoading={resume.isPending}
-        style={[styles.toggle, isPauseBlocked && styles.blocked]}
+        style={[styles.toggle, pauseGuardStyle]}
         {...toggleProps}
       />
       <Button
@@ -75,6 +62,5 @@ export default function WalkControls({ onDiscarded }) {
 
 const styles = StyleSheet.create({
   toggle: { flexGrow: 4, flexShrink: 1 },
-  blocked: { pointerEvents: 'none' },
   stop: { flexGrow: 1, alignSelf: 'stretch' },
 });

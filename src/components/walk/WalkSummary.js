@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { Button, Screen } from '../common';
 import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
 import FinishedRoute from './FinishedRoute';
@@ -11,6 +12,7 @@ import WalkReport from './WalkReport';
 export default function WalkSummary({ summary: { walkLog, polyline }, onClose }) {
   const { t } = useLocale();
   const { dismissSummary } = useServices().walk;
+  const guardStyle = useDoubleTapGuard();
   useEffect(() => dismissSummary, [dismissSummary]);
 
   return (
@@ -23,7 +25,9 @@ export default function WalkSummary({ summary: { walkLog, polyline }, onClose })
           onBack={onClose}
         />
       }
-      footer={<Button label={t('common.done')} onPress={onClose} testID="walk-done" />}
+      footer={
+        <Button label={t('common.done')} onPress={onClose} style={guardStyle} testID="walk-done" />
+      }
     >
       {polyline.bounds && <FinishedRoute polyline={polyline} />}
       <WalkReport walkLog={walkLog}>

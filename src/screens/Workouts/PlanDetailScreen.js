@@ -27,6 +27,7 @@ import {
 } from '../../domain/workouts/enrollment';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
 import { findPlan, getPlanWorkout } from '../../domain/workouts/plans';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useEnrollmentsQuery } from '../../hooks/useWorkouts';
 
 function PlanContent({ plan, enrollment }) {
@@ -83,8 +84,10 @@ function PlanContent({ plan, enrollment }) {
 
 function PlanAction({ plan, enrollment, activeEnrollment }) {
   const { t, language } = useLocale();
+  const isActive = enrollment?.state === 'active';
+  const guardStyle = useDoubleTapGuard(isActive);
 
-  if (enrollment?.state !== 'active') {
+  if (!isActive) {
     return (
       <StartPlanButton
         planKey={plan.key}
@@ -98,6 +101,7 @@ function PlanAction({ plan, enrollment, activeEnrollment }) {
     <StartSessionButton
       workout={workout}
       label={t('workouts.plan.startNext')}
+      style={guardStyle}
       testID="plan-start-session"
     />
   );
