@@ -31,6 +31,7 @@ function toFix({ timestamp, coords }) {
     accuracyM: coords.accuracy,
     altitudeM: coords.altitude,
     altitudeAccuracyM: coords.altitudeAccuracy,
+    reportedSpeedMps: coords.speed,
   };
 }
 

@@ -36,6 +36,7 @@ const EXPECTED_FIX = {
   accuracyM: 4.5,
   altitudeM: 612,
   altitudeAccuracyM: 3,
+  reportedSpeedMps: -1,
 };
 
 function runLocationTask(taskBody, loadAppServices) {

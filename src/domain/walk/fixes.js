@@ -1,5 +1,5 @@
 // Measurements of location fixes. A fix is { timeMs, latitude, longitude, accuracyM, altitudeM,
-// altitudeAccuracyM }; the last three can be null.
+// altitudeAccuracyM, reportedSpeedMps? }; the accuracies and the altitude can be null.
 import { getDistance } from 'geolib';
 
 const MAX_ACCURACY_M = 30;

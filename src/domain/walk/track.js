@@ -9,6 +9,7 @@ const MIN_DISPLACEMENT_M = 9;
 const MIN_STOP_DURATION_MS = 25000;
 const MAX_STOP_RADIUS_M = 16;
 const SMOOTHING_TIME_MS = 4000;
+const MIN_WALKING_SPEED_MPS = 0.25;
 const MAX_WALKING_SPEED_MPS = 3;
 const MAX_RUNNING_SPEED_MPS = 7;
 const CONFIRMATION_FIX_COUNT = 3;
@@ -35,6 +36,7 @@ export function createTrack(startMs) {
     distanceM: 0,
     anchorDistanceM: 0,
     gapMs: 0,
+    hasReportedSpeed: false,
     segmentStarts: [],
   };
 }
@@ -182,7 +184,17 @@ function advanceSignalTime(draft, timeMs) {
   draft.track.signalTimeMs = timeMs;
 }
 
-export function addFixToTrack(track, fix) {
+/**
+ * The receiver's own speed does not drift with the position. iOS reports an unknown speed as -1 and
+ * Android as 0, so 0 counts only from a phone that has reported a speed, and only near the anchor.
+ */
+function isAtRest({ anchorFix, hasReportedSpeed }, fix, reportedSpeedMps) {
+  const isSlow = reportedSpeedMps >= 0 && reportedSpeedMps < MIN_WALKING_SPEED_MPS;
+  if (!isSlow || !hasReportedSpeed || !anchorFix) return false;
+  return measureDistanceM(anchorFix, fix) < MAX_NOISE_RADIUS_M + fix.accuracyM;
+}
+
+export function addFixToTrack(track, { reportedSpeedMps, ...fix }) {
   // signalTimeMs is the time of the latest accurate fix or, before there is one, of the start.
   const isStale = track.anchorFix
     ? fix.timeMs <= track.signalTimeMs
@@ -191,6 +203,8 @@ export function addFixToTrack(track, fix) {
 
   return updateTrack(track, (draft) => {
     advanceSignalTime(draft, fix.timeMs);
+    draft.track.hasReportedSpeed ||= reportedSpeedMps >= MIN_WALKING_SPEED_MPS;
+    if (isAtRest(draft.track, fix, reportedSpeedMps)) return;
     if (isOutlier(draft.track, fix)) bufferOutlier(draft, fix);
     else acceptFix(draft, fix);
   });
