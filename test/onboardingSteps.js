@@ -15,6 +15,6 @@ export async function advanceToHealthStep(goalText = '8000') {
 }
 
 /** Continues through the health, motion and notification steps. */
-export async function answerPermissionSteps(buttonName = 'Continue') {
-  for (let stepCount = 0; stepCount < 3; stepCount += 1) await pressControl(buttonName);
+export async function answerPermissionSteps() {
+  for (let stepCount = 0; stepCount < 3; stepCount += 1) await pressControl('Continue');
 }

@@ -30,7 +30,6 @@ export default function HealthStep({ header, onNext }) {
       permission="health"
       requestPermission={activity.requestHealthAccess}
       onAnswered={handleAnswered}
-      onSkip={onNext}
     />
   );
 }

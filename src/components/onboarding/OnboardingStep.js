@@ -12,7 +12,6 @@ export default function OnboardingStep({
   isDisabled,
   isLoading,
   onContinue,
-  onSkip,
   children,
 }) {
   const { t } = useLocale();
@@ -23,16 +22,13 @@ export default function OnboardingStep({
       header={header}
       contentStyle={[styles.content, hero && styles.centered]}
       footer={
-        <>
-          {onSkip && <Button variant="text" label={t('onboarding.notNow')} onPress={onSkip} />}
-          <Button
-            label={t('common.continue')}
-            isDisabled={isDisabled}
-            isLoading={isLoading}
-            onPress={onContinue}
-            testID="onboarding-continue"
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          isDisabled={isDisabled}
+          isLoading={isLoading}
+          onPress={onContinue}
+          testID="onboarding-continue"
+        />
       }
     >
       {hero}

@@ -1,4 +1,5 @@
 // Gives the reason for one permission, then shows its system prompt. Any outcome moves on.
+// There is no skip button, because Apple's guidelines leave the refusal to the system prompt.
 import { useLocale } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/useAction';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
@@ -12,13 +13,7 @@ const APPEARANCES = {
   notifications: { icon: 'notifications', color: 'amber' },
 };
 
-export default function PermissionStep({
-  header,
-  permission,
-  requestPermission,
-  onAnswered,
-  onSkip,
-}) {
+export default function PermissionStep({ header, permission, requestPermission, onAnswered }) {
   const { t } = useLocale();
   const storeName = useHealthStoreName();
   const request = useAction(requestPermission, { onSettled: () => onAnswered() });
@@ -36,7 +31,6 @@ export default function PermissionStep({
       message={t(`onboarding.${permission}.message`)}
       isLoading={request.isPending}
       onContinue={request.run}
-      onSkip={onSkip}
     >
       <Notice icon="shield-checkmark-outline" message={t(`onboarding.${permission}.note`)} />
     </OnboardingStep>

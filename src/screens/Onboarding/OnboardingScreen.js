@@ -70,7 +70,6 @@ export default function OnboardingScreen() {
           requestPermission={services.activity.requestMotionAccess}
           header={header}
           onAnswered={showNextStep}
-          onSkip={showNextStep}
         />
       );
     default:
@@ -81,7 +80,6 @@ export default function OnboardingScreen() {
           requestPermission={services.reminders.requestPermission}
           header={header}
           onAnswered={finishOnboarding.run}
-          onSkip={finishOnboarding.run}
         />
       );
   }

@@ -100,16 +100,15 @@ test('requests one permission per step', async () => {
   });
 });
 
-test('stays on the current step when a skipped health request settles', async () => {
+test('stays on the current step when a health request settles after Back', async () => {
   await renderApp({ ...FIRST_LAUNCH, healthStoreMode: 'slow' });
   await advanceToHealthStep();
   await pressControl('Continue');
-  await pressControl('Not now');
-  await pressControl('Not now');
+  await pressControl('Back');
 
   await advanceClock(6000);
 
-  expect(screen.getByRole('progressbar', { name: 'Step 6 of 6' })).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Step 3 of 6' })).toBeOnTheScreen();
 });
 
 test('shows the explainer with a settings button when health access is refused', async () => {
@@ -131,10 +130,8 @@ test('reaches a locked Today when every permission is refused', async () => {
   expect(screen.getByTestId('today-locked')).toBeVisible();
 });
 
-test('offers the health prompt on Today when it was skipped', async () => {
-  await renderApp(FIRST_LAUNCH);
-  await advanceToHealthStep();
-  await answerPermissionSteps('Not now');
+test('offers the health prompt on Today when it has not been shown', async () => {
+  await renderApp({ permissions: { health: 'notRequested' } });
 
   await pressControl('Allow access');
 
