@@ -5,7 +5,7 @@ import { readDocument, writeDocument } from '../../storage/documentRepository';
 import { subscribeToValue } from '../subscribeToValue';
 
 // { highestLevel, isCelebrated }
-const LEVEL_DOCUMENT = 'levelCelebration';
+const LEVEL_DOCUMENT = 'highestLevel';
 
 export function createLevelCelebrations({ database, runLogged, activity, celebrations }) {
   // No level exceeds MAX_LEVEL, so nothing is recorded before loadLevel.

@@ -21,7 +21,7 @@ const EXCLUDED_DOCUMENTS = {
   goalCelebrationDate: 'Prompt state',
   isCloudClearPending: 'Transient',
   isOnboardingComplete: 'Each phone asks for its own permissions',
-  levelCelebration: 'Prompt state',
+  highestLevel: 'Prompt state',
 };
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../..');
