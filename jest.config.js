@@ -28,7 +28,10 @@ const sharedConfig = {
 
 /** Compiles as Metro does for the phone. */
 function createBabelTransform(platform) {
-  const transform = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }];
+  const transform = [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+  ];
   return { '\\.[jt]sx?$': transform, '\\.mjs$': transform };
 }
 
