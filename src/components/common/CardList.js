@@ -1,6 +1,11 @@
 // A virtualized list of cards inside the screen's gutters. It takes the props of FlatList.
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+
+// Not `gap`: when the render window ends between two cells, FlatList mounts every remaining row.
+function CardSeparator() {
+  return <View style={styles.separator} />;
+}
 
 export default function CardList(listProps) {
   return (
@@ -9,7 +14,9 @@ export default function CardList(listProps) {
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
+      ItemSeparatorComponent={CardSeparator}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       {...listProps}
     />
   );
@@ -18,9 +25,10 @@ export default function CardList(listProps) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
+  separator: { height: spacing.sm },
 });
