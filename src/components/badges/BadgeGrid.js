@@ -17,7 +17,7 @@ const KINDS_BY_SECTION = {
   workouts: ['workouts', 'plans'],
 };
 
-function BadgeSection({ name, awardsByKey, isMedalDeferred }) {
+function BadgeSection({ name, awardsByKey, isDeferred }) {
   const { t } = useLocale();
   const badges = KINDS_BY_SECTION[name].flatMap(listBadgesOfKind);
   const earnedCount = badges.filter(({ key }) => awardsByKey.has(key)).length;
@@ -37,7 +37,7 @@ function BadgeSection({ name, awardsByKey, isMedalDeferred }) {
             key={award?.id ?? badge.key}
             badge={badge}
             award={award}
-            isMedalDeferred={isMedalDeferred}
+            isDeferred={isDeferred}
           />
         ))}
       </View>
@@ -47,7 +47,7 @@ function BadgeSection({ name, awardsByKey, isMedalDeferred }) {
 
 export default function BadgeGrid({ awards }) {
   const awardsByKey = group(awards, (award) => award.badgeKey);
-  // Only the first section fits on the screen, so the other medals wait for a background render.
+  // Only the first section fits on the screen, so the other tiles wait for a background render.
   const isFirstRender = useDeferredValue(false, true);
 
   return Object.keys(KINDS_BY_SECTION).map((name, index) => (
@@ -55,7 +55,7 @@ export default function BadgeGrid({ awards }) {
       key={name}
       name={name}
       awardsByKey={awardsByKey}
-      isMedalDeferred={isFirstRender && index > 0}
+      isDeferred={isFirstRender && index > 0}
     />
   ));
 }

@@ -13,8 +13,7 @@ import { formatAwardTitle } from './badgeText';
 
 export const TILE_MEDAL_SIZE = 80;
 
-/** Without `award` the badge is locked. While `isMedalDeferred`, the medal's space stays empty. */
-export default memo(function BadgeTile({ badge, award, isMedalDeferred }) {
+function TileContent({ badge, award, testID }) {
   const locale = useLocale();
   const { t, language, formatDayMonth, formatFullDate, formatPercent, formatYear } = locale;
   const navigation = useNavigation();
@@ -35,17 +34,15 @@ export default memo(function BadgeTile({ badge, award, isMedalDeferred }) {
       label={label}
       onPress={() => navigation.navigate('BadgeDetail', { badgeKey: badge.key })}
       style={styles.tile}
-      testID={`${award ? 'earned' : 'locked'}-badge-${badge.key}`}
+      testID={testID}
     >
       <View style={styles.medal}>
-        {!isMedalDeferred && (
-          <BadgeMedal
-            badgeKey={badge.key}
-            size={TILE_MEDAL_SIZE}
-            isLocked={!award}
-            hijriYear={award?.hijriYear}
-          />
-        )}
+        <BadgeMedal
+          badgeKey={badge.key}
+          size={TILE_MEDAL_SIZE}
+          isLocked={!award}
+          hijriYear={award?.hijriYear}
+        />
       </View>
       <AppText variant="label" align="center" color={award ? 'onSurface' : 'onSurfaceVariant'}>
         {title}
@@ -60,6 +57,13 @@ export default memo(function BadgeTile({ badge, award, isMedalDeferred }) {
       )}
     </Touchable>
   );
+}
+
+/** Without `award` the badge is locked. While `isDeferred`, the tile only reserves its space. */
+export default memo(function BadgeTile({ badge, award, isDeferred }) {
+  const testID = `${award ? 'earned' : 'locked'}-badge-${badge.key}`;
+  if (isDeferred) return <View testID={testID} style={[styles.tile, styles.medal]} />;
+  return <TileContent badge={badge} award={award} testID={testID} />;
 });
 
 const styles = StyleSheet.create({
