@@ -1,6 +1,6 @@
 // Builds DaySummary values from the cached store totals and the app's own records.
 import { addDaysToDate, getEarlierDate, listDates } from './dates';
-import { getStepGoal } from './goals';
+import { getStepGoal, listStepGoals } from './goals';
 
 export const DEFAULT_WEIGHT_KG = 70;
 const DEFAULT_HEIGHT_CM = 170;
@@ -28,10 +28,14 @@ export function estimateWalkingKcal(distanceM, weightKg = DEFAULT_WEIGHT_KG) {
  * `sources` is { settings, storedDays, pedometerTotals, metGoals, hasFloorSource }. metGoals maps a
  * date to the highest goal met on it, so a met date survives a lower total but not a higher goal.
  */
-export function buildDaySummary(date, steps, sources) {
+export function buildDaySummary(
+  date,
+  steps,
+  sources,
+  stepGoal = getStepGoal(sources.settings, date),
+) {
   const { settings } = sources;
   const storedDay = sources.storedDays[date] ?? EMPTY_STORED_DAY;
-  const stepGoal = getStepGoal(settings, date);
 
   const strideM = estimateStrideM(settings.heightCm);
   const isDistanceEstimated = storedDay.distanceM < (steps * strideM) / 2;
@@ -55,9 +59,9 @@ export function buildDaySummary(date, steps, sources) {
   };
 }
 
-export function buildPastDaySummary(date, sources) {
+export function buildPastDaySummary(date, sources, stepGoal) {
   const steps = Math.max(sources.storedDays[date]?.steps ?? 0, sources.pedometerTotals[date] ?? 0);
-  return buildDaySummary(date, steps, sources);
+  return buildDaySummary(date, steps, sources, stepGoal);
 }
 
 /** Returns one DaySummary for every date from the earliest record through yesterday. */
@@ -65,7 +69,7 @@ export function buildPastDaySummaries(today, sources) {
   const startDate = [sources.storedDays, sources.pedometerTotals, sources.metGoals]
     .flatMap((valueByDate) => Object.keys(valueByDate))
     .reduce(getEarlierDate, sources.settings.installDate ?? today);
-  return listDates({ startDate, endDate: addDaysToDate(today, -1) }).map((date) =>
-    buildPastDaySummary(date, sources),
-  );
+  const dates = listDates({ startDate, endDate: addDaysToDate(today, -1) });
+  const stepGoals = listStepGoals(sources.settings, dates);
+  return dates.map((date, index) => buildPastDaySummary(date, sources, stepGoals[index]));
 }

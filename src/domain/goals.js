@@ -1,11 +1,8 @@
 // The step goal that applies to a date.
-import { bisector } from 'd3-array';
-import { isDateInRange } from './dates';
+import { addDaysToDate, isDateInRange } from './dates';
 import { parseBoundedInteger } from './digits';
 
 export const STEP_GOAL_LIMITS = { min: 1000, max: 50000 };
-
-const countEntriesUntil = bisector((entry) => entry.effectiveDate).right;
 
 /** Returns null unless `text` is a valid step goal. */
 export function parseStepGoal(text) {
@@ -27,6 +24,24 @@ export function findRamadanPeriod(settings, date) {
 /** Dates before the first entry of goalHistory use the first goal. */
 export function getStepGoal(settings, date) {
   const { goalHistory } = settings;
-  const entry = goalHistory[Math.max(0, countEntriesUntil(goalHistory, date) - 1)];
+  const entry =
+    goalHistory.findLast(({ effectiveDate }) => effectiveDate <= date) ?? goalHistory[0];
   return findRamadanPeriod(settings, date)?.stepGoal ?? entry?.stepGoal ?? settings.stepGoal;
+}
+
+/** Returns the goal of each of the consecutive `dates`, looking it up only where it can change. */
+export function listStepGoals(settings, dates) {
+  const changeDates = new Set([
+    dates[0],
+    ...settings.goalHistory.map(({ effectiveDate }) => effectiveDate),
+    ...settings.ramadanPeriods.flatMap(({ startDate, endDate }) => [
+      startDate,
+      addDaysToDate(endDate, 1),
+    ]),
+  ]);
+  let stepGoal;
+  return dates.map((date) => {
+    if (changeDates.has(date)) stepGoal = getStepGoal(settings, date);
+    return stepGoal;
+  });
 }

@@ -1,4 +1,5 @@
-import { getStepGoal, parseStepGoal, recordGoalChange } from '../goals';
+import { listDates } from '../dates';
+import { getStepGoal, listStepGoals, parseStepGoal, recordGoalChange } from '../goals';
 import { DEFAULT_SETTINGS } from '../settings';
 
 const GOAL_HISTORY = [
@@ -20,6 +21,12 @@ test.each([
   ['2027-03-09', 10000],
 ])('getStepGoal on %s is %i', (date, expected) => {
   expect(getStepGoal(SETTINGS, date)).toBe(expected);
+});
+
+test('listStepGoals equals getStepGoal on every date', () => {
+  const dates = listDates({ startDate: '2026-12-30', endDate: '2027-03-10' });
+
+  expect(listStepGoals(SETTINGS, dates)).toEqual(dates.map((date) => getStepGoal(SETTINGS, date)));
 });
 
 test('recordGoalChange replaces a change of the same date', () => {
