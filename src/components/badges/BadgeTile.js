@@ -13,29 +13,11 @@ import { formatAwardTitle } from './badgeText';
 
 export const TILE_MEDAL_SIZE = 80;
 
-function TileContent({ badge, award, testID }) {
-  const locale = useLocale();
-  const { t, language, formatDayMonth, formatFullDate, formatPercent, formatYear } = locale;
-  const navigation = useNavigation();
-  const title = getBadgeTitle(badge.key, language);
-  // Whole percentages, so that most pedometer events render no tile.
-  const percent = useBadgeTotals((totals) =>
-    award ? 100 : Math.floor(getProgressRatio(badge, totals) * 100),
-  );
-  const label = award
-    ? t('badges.earnedLabel', {
-        title: formatAwardTitle(award, locale),
-        date: formatFullDate(award.date),
-      })
-    : t('badges.lockedLabel', { title, percent: formatPercent(percent) });
+function TileContent({ badge, award, title, percent }) {
+  const { formatDayMonth, formatYear } = useLocale();
 
   return (
-    <Touchable
-      label={label}
-      onPress={() => navigation.navigate('BadgeDetail', { badgeKey: badge.key })}
-      style={styles.tile}
-      testID={testID}
-    >
+    <>
       <View style={styles.medal}>
         <BadgeMedal
           badgeKey={badge.key}
@@ -55,15 +37,41 @@ function TileContent({ badge, award, testID }) {
       {!award && percent > 0 && (
         <ProgressBar progress={percent / 100} color="onSurfaceVariant" style={styles.bar} />
       )}
-    </Touchable>
+    </>
   );
 }
 
-/** Without `award` the badge is locked. While `isDeferred`, the tile only reserves its space. */
+/** Without `award` the badge is locked. While `isDeferred`, the tile stays empty. */
 export default memo(function BadgeTile({ badge, award, isDeferred }) {
-  const testID = `${award ? 'earned' : 'locked'}-badge-${badge.key}`;
-  if (isDeferred) return <View testID={testID} style={[styles.tile, styles.medal]} />;
-  return <TileContent badge={badge} award={award} testID={testID} />;
+  const locale = useLocale();
+  const { t, language, formatFullDate, formatPercent } = locale;
+  const navigation = useNavigation();
+  const title = getBadgeTitle(badge.key, language);
+  // Whole percentages, so that most pedometer events render no tile.
+  const percent = useBadgeTotals((totals) =>
+    award ? 100 : Math.floor(getProgressRatio(badge, totals) * 100),
+  );
+  const label = award
+    ? t('badges.earnedLabel', {
+        title: formatAwardTitle(award, locale),
+        date: formatFullDate(award.date),
+      })
+    : t('badges.lockedLabel', { title, percent: formatPercent(percent) });
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => navigation.navigate('BadgeDetail', { badgeKey: badge.key })}
+      style={styles.tile}
+      testID={`${award ? 'earned' : 'locked'}-badge-${badge.key}`}
+    >
+      {isDeferred ? (
+        <View style={styles.medal} />
+      ) : (
+        <TileContent badge={badge} award={award} title={title} percent={percent} />
+      )}
+    </Touchable>
+  );
 });
 
 const styles = StyleSheet.create({
