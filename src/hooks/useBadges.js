@@ -7,7 +7,7 @@ import { useToday } from './useClock';
 import { useSettings } from './useSettings';
 
 /** Returns the awards, newest first, or null until they have been read. */
-export function useBadgeAwards() {
+function useBadgeAwards() {
   return useStore(useServices().badges.store, (state) => state.records);
 }
 

@@ -8,7 +8,7 @@ const SCHEMA_VERSION = 1;
 export const MAX_BACKUP_MB = 20;
 
 /** `reason` is 'tooLarge', 'notBackup', 'damaged', 'newerVersion' or 'invalid'. */
-export class BackupFileError extends Error {
+class BackupFileError extends Error {
   constructor(reason, message) {
     super(message);
     this.name = 'BackupFileError';

@@ -2,7 +2,7 @@
 import { calculatePlanProjection, resolvePlanState } from '../../domain/weight/weightPlan';
 import { readDocument, writeDocument } from '../../storage/documentRepository';
 
-export const WEIGHT_PLAN_DOCUMENT = 'weightPlan';
+const WEIGHT_PLAN_DOCUMENT = 'weightPlan';
 
 export function createWeightPlanService({ database, lifecycle, settings }) {
   /** Stores `getNextPlan(plan)` if there is a plan and its state or endDate changes. */
