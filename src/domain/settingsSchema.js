@@ -9,6 +9,16 @@ import {
   SETTING_VALUES,
 } from './settings';
 
+// The year is bounded because a day summary is built for every date since the earliest one.
+const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const MIN_MONTH_DAY_COUNT = 28;
+
+export function isValidDate(value) {
+  if (typeof value !== 'string' || !DATE_PATTERN.test(value)) return false;
+  const isDayInEveryMonth = Number(value.slice(8)) <= MIN_MONTH_DAY_COUNT;
+  return isDayInEveryMonth || toLocalDate(getDayStartTime(value)) === value;
+}
+
 function createIntegerSchema({ min, max }) {
   return Joi.number().integer().min(min).max(max);
 }
@@ -29,14 +39,11 @@ function addDefaults(schemaByName) {
 
 export const VALIDATION_OPTIONS = { presence: 'required', stripUnknown: true };
 
-// The year is bounded because a day summary is built for every date since the earliest one.
-export const DATE_SCHEMA = Joi.string()
-  .pattern(/^20\d\d-\d\d-\d\d$/)
-  .custom((date, helpers) =>
-    toLocalDate(getDayStartTime(date)) === date ? date : helpers.error('any.invalid'),
-  );
+export const DATE_SCHEMA = Joi.string().custom((date, helpers) =>
+  isValidDate(date) ? date : helpers.error('any.invalid'),
+);
 export const TIME_SCHEMA = Joi.string().isoDate();
-export const STEP_GOAL_SCHEMA = createIntegerSchema(STEP_GOAL_LIMITS);
+const STEP_GOAL_SCHEMA = createIntegerSchema(STEP_GOAL_LIMITS);
 
 const ACTIVE_HOURS_SCHEMAS = {
   startHour: createIntegerSchema({ min: 0, max: 23 }),

@@ -4,10 +4,19 @@ import { useState } from 'react';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { MAX_BACKUP_MB } from '../domain/backup/backupFile';
 import { useAction } from './useAction';
 
-/** `preview` is the result of previewImport, and `errorReason` a key of backup.errors. */
+function formatImportError({ reason = 'unreadable', fieldName }, t) {
+  return t(`backup.errors.${reason}`, {
+    size: MAX_BACKUP_MB,
+    fieldLabel: fieldName && t(`backup.fields.${fieldName}`),
+  });
+}
+
+/** `preview` is the result of previewImport. `errorMessage` explains a refused file. */
 export function useBackupImport() {
+  const { t } = useLocale();
   const { backup, settings } = useServices();
   const queryClient = useQueryClient();
   const showToast = useToast();
@@ -17,7 +26,7 @@ export function useBackupImport() {
   const pickFile = useAction(backup.previewImport, {
     onMutate: dismissResult,
     onSuccess: (preview) => setResult({ preview }),
-    onError: (error) => setResult({ errorReason: error.reason ?? 'unreadable' }),
+    onError: (error) => setResult({ errorMessage: formatImportError(error, t) }),
   });
   const confirmImport = useAction(() => backup.importBackup(result.preview.backup), {
     onSuccess() {

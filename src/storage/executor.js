@@ -15,10 +15,12 @@ function toCamelCase(name) {
 export function createExecutor(connection, changedTables) {
   async function selectRows(sql, parameters = []) {
     const rows = await connection.getAllAsync(sql, parameters);
-    const keyPairs = Object.keys(rows[0] ?? {}).map((column) => [toCamelCase(column), column]);
-    return rows.map((row) =>
-      Object.fromEntries(keyPairs.map(([key, column]) => [key, row[column]])),
-    );
+    const columns = Object.keys(rows[0] ?? {}).map((name) => ({ name, key: toCamelCase(name) }));
+    return rows.map((row) => {
+      const renamedRow = {};
+      for (const { name, key } of columns) renamedRow[key] = row[name];
+      return renamedRow;
+    });
   }
 
   /** Resolves with the first row, or null. */

@@ -56,7 +56,7 @@ export default function ImportPreviewSheet({
           accessible
           icon={icon}
           iconColor={color}
-          title={t(`backup.preview.${name}`)}
+          title={t(`backup.fields.${name}`)}
           trailing={
             <AppText variant="heading">{formatNumber(countChanges(changes, name))}</AppText>
           }

@@ -7,12 +7,16 @@ const SCHEMA_VERSION = 1;
 
 export const MAX_BACKUP_MB = 20;
 
-/** `reason` is 'tooLarge', 'notBackup', 'damaged', 'newerVersion' or 'invalid'. */
+/**
+ * `reason` is 'tooLarge', 'notBackup', 'damaged', 'newerVersion' or 'invalid'. For 'invalid',
+ * `fieldName` is the top-level field that failed validation.
+ */
 class BackupFileError extends Error {
-  constructor(reason, message) {
+  constructor(reason, message, fieldName) {
     super(message);
     this.name = 'BackupFileError';
     this.reason = reason;
+    this.fieldName = fieldName;
   }
 }
 
@@ -55,9 +59,10 @@ export function parseBackup(text) {
     throw new BackupFileError(
       content.schemaVersion > SCHEMA_VERSION ? 'newerVersion' : 'invalid',
       `schemaVersion must be ${SCHEMA_VERSION}, received ${JSON.stringify(content.schemaVersion)}`,
+      'schemaVersion',
     );
   }
   const { value, error } = BACKUP_SCHEMA.validate(content, VALIDATION_OPTIONS);
-  if (error) throw new BackupFileError('invalid', error.message);
+  if (error) throw new BackupFileError('invalid', error.message, error.details[0].path[0]);
   return value;
 }

@@ -1,27 +1,104 @@
 // Validation of a backup's content. Unknown fields are dropped, so only these reach the database.
 import Joi from 'joi';
 import { createAward, getBadge } from '../badges/definitions';
-import { DATE_SCHEMA, SETTINGS_SCHEMA, STEP_GOAL_SCHEMA, TIME_SCHEMA } from '../settingsSchema';
-import { weightPlanSchema } from '../weight/weightPlanSchema';
+import { STEP_GOAL_LIMITS } from '../goals';
+import { DATE_SCHEMA, SETTINGS_SCHEMA, TIME_SCHEMA } from '../settingsSchema';
+import { WEIGHT_PLAN_SCHEMA } from '../weight/weightPlanSchema';
 import { CUSTOM_WORKOUT_SCHEMA } from '../workouts/customWorkoutSchema';
 import { findPlan } from '../workouts/plans';
+import {
+  createArrayField,
+  createEnumField,
+  createIntegerField,
+  createRecordParser,
+  createSchemaField,
+  createTextField,
+  DATE_FIELD,
+  QUANTITY_FIELD,
+  TIME_FIELD,
+} from './recordSchema';
 
-const ID_SCHEMA = Joi.string().max(100);
-const QUANTITY_SCHEMA = Joi.number().min(0);
-const COUNT_SCHEMA = QUANTITY_SCHEMA.integer();
-const FLAG_SCHEMA = Joi.valid(0, 1);
-const SPLIT_TIMES_SCHEMA = Joi.array().items(QUANTITY_SCHEMA).optional();
+const ID_FIELD = createTextField(100);
+const COUNT_FIELD = createIntegerField({ min: 0 });
+const FLAG_FIELD = createEnumField([0, 1]);
+const DURATIONS_FIELD = createArrayField(QUANTITY_FIELD);
 
-const LOG_SCHEMA = Joi.object({
-  id: ID_SCHEMA,
-  date: DATE_SCHEMA,
-  startedAt: TIME_SCHEMA,
-  endedAt: TIME_SCHEMA,
-  activeSec: QUANTITY_SCHEMA,
-  kcal: QUANTITY_SCHEMA,
-});
+const SPLIT_TIMES_FIELD = {
+  schema: Joi.object({
+    metric: DURATIONS_FIELD.schema.optional(),
+    imperial: DURATIONS_FIELD.schema.optional(),
+  }),
+  isCanonical: (value) =>
+    DURATIONS_FIELD.isCanonical(value?.metric) &&
+    DURATIONS_FIELD.isCanonical(value.imperial) &&
+    Object.keys(value).length === 2,
+};
 
-function checkAward(award) {
+const LOG_FIELDS = {
+  id: ID_FIELD,
+  date: DATE_FIELD,
+  startedAt: TIME_FIELD,
+  endedAt: TIME_FIELD,
+  activeSec: QUANTITY_FIELD,
+  kcal: QUANTITY_FIELD,
+};
+
+export const FIELDS_BY_COLLECTION = {
+  metDates: { date: DATE_FIELD, stepGoal: createIntegerField(STEP_GOAL_LIMITS) },
+  pedometerTotals: { date: DATE_FIELD, steps: COUNT_FIELD },
+  badgeAwards: {
+    id: ID_FIELD,
+    badgeKey: ID_FIELD,
+    hijriYear: createSchemaField(COUNT_FIELD.schema.allow(null)),
+    date: DATE_FIELD,
+    earnedAt: TIME_FIELD,
+    value: QUANTITY_FIELD,
+    isCelebrated: FLAG_FIELD,
+  },
+  challenges: {
+    id: ID_FIELD,
+    period: createEnumField(['week', 'month']),
+    startDate: DATE_FIELD,
+    endDate: DATE_FIELD,
+    targetSteps: createIntegerField({ min: 1 }),
+    progressSteps: COUNT_FIELD,
+    state: createEnumField(['active', 'won', 'missed']),
+    basis: createEnumField(['average', 'goal']),
+    basisSteps: COUNT_FIELD,
+    level: createIntegerField({ min: 1 }),
+  },
+  customWorkouts: {
+    id: ID_FIELD,
+    name: createSchemaField(CUSTOM_WORKOUT_SCHEMA.extract('name')),
+    steps: createSchemaField(CUSTOM_WORKOUT_SCHEMA.extract('steps')),
+    updatedAt: TIME_FIELD,
+  },
+  workoutLogs: {
+    ...LOG_FIELDS,
+    workoutId: ID_FIELD,
+    workoutName: createTextField(200),
+    completedSteps: COUNT_FIELD,
+  },
+  walkLogs: {
+    ...LOG_FIELDS,
+    distanceM: QUANTITY_FIELD,
+    steps: COUNT_FIELD,
+    areStepsEstimated: FLAG_FIELD,
+    gapSec: QUANTITY_FIELD,
+    splitTimes: SPLIT_TIMES_FIELD,
+    segmentStarts: createArrayField(TIME_FIELD),
+  },
+  planEnrollments: {
+    id: ID_FIELD,
+    planKey: ID_FIELD,
+    startDate: DATE_FIELD,
+    endDate: createSchemaField(DATE_SCHEMA.allow(null)),
+    completedDays: createSchemaField(Joi.array().items(Joi.string()).unique()),
+    state: createEnumField(['active', 'completed', 'abandoned']),
+  },
+};
+
+function parseAward(award) {
   const badge = getBadge(award.badgeKey);
   if (!badge) throw new Error(`badgeKey ${award.badgeKey} is unknown`);
   if ((badge.kind === 'seasonal') !== (award.hijriYear !== null)) {
@@ -30,101 +107,48 @@ function checkAward(award) {
   return { ...award, id: createAward(award.badgeKey, award).id };
 }
 
-function checkEnrollment(enrollment) {
-  const { planKey, completedDays, state } = enrollment;
-  const planDayKeys = findPlan(planKey)?.days.map((day) => day.dayId);
-  if (!planDayKeys) throw new Error(`planKey ${planKey} is unknown`);
-  if (completedDays.some((key) => !planDayKeys.includes(key))) {
+function checkEnrollment({ planKey, completedDays, state, endDate }) {
+  const planDayIds = findPlan(planKey)?.days.map((day) => day.dayId);
+  if (!planDayIds) throw new Error(`planKey ${planKey} is unknown`);
+  if (completedDays.some((dayId) => !planDayIds.includes(dayId))) {
     throw new Error(`completedDays must be days of ${planKey}, received ${completedDays}`);
   }
-  if (state === 'active' && completedDays.length === planDayKeys.length) {
+  if (state === 'active' && completedDays.length === planDayIds.length) {
     throw new Error('state must not be active when completedDays has every day');
   }
-  return enrollment;
+  if (state !== 'active' && endDate === null) {
+    throw new Error(`endDate must not be null when state is ${state}`);
+  }
 }
 
-function checkActivePlanCount(enrollments) {
+function checkEnrollments(enrollments) {
+  enrollments.forEach(checkEnrollment);
   const activeCount = enrollments.filter(({ state }) => state === 'active').length;
-  if (activeCount > 1)
+  if (activeCount > 1) {
     throw new Error(`at most 1 enrollment can be active, received ${activeCount}`);
+  }
   return enrollments;
 }
 
-function createCollectionSchema(keyName, recordSchema) {
-  return Joi.array().items(recordSchema).unique(keyName);
+function createCollectionSchema(collectionName, keyName) {
+  const parseRecord = createRecordParser(FIELDS_BY_COLLECTION[collectionName]);
+  return Joi.array()
+    .custom((records) => records.map(parseRecord))
+    .unique(keyName);
 }
 
 export const BACKUP_SCHEMA = Joi.object({
   exportedAt: TIME_SCHEMA,
   settings: SETTINGS_SCHEMA,
-  weightPlan: weightPlanSchema.allow(null),
-  metDates: createCollectionSchema(
-    'date',
-    Joi.object({ date: DATE_SCHEMA, stepGoal: STEP_GOAL_SCHEMA }),
+  weightPlan: WEIGHT_PLAN_SCHEMA.allow(null),
+  metDates: createCollectionSchema('metDates', 'date'),
+  pedometerTotals: createCollectionSchema('pedometerTotals', 'date'),
+  badgeAwards: createCollectionSchema('badgeAwards', 'id').custom((awards) =>
+    awards.map(parseAward),
   ),
-  pedometerTotals: createCollectionSchema(
-    'date',
-    Joi.object({ date: DATE_SCHEMA, steps: COUNT_SCHEMA }),
-  ),
-  badgeAwards: createCollectionSchema(
-    'id',
-    Joi.object({
-      id: ID_SCHEMA,
-      badgeKey: ID_SCHEMA,
-      hijriYear: COUNT_SCHEMA.allow(null),
-      date: DATE_SCHEMA,
-      earnedAt: TIME_SCHEMA,
-      value: QUANTITY_SCHEMA,
-      isCelebrated: FLAG_SCHEMA,
-    }).custom(checkAward),
-  ),
-  challenges: createCollectionSchema(
-    'id',
-    Joi.object({
-      id: ID_SCHEMA,
-      period: Joi.valid('week', 'month'),
-      startDate: DATE_SCHEMA,
-      endDate: DATE_SCHEMA,
-      targetSteps: COUNT_SCHEMA.positive(),
-      progressSteps: COUNT_SCHEMA,
-      state: Joi.valid('active', 'won', 'missed'),
-      basis: Joi.valid('average', 'goal'),
-      basisSteps: COUNT_SCHEMA,
-      level: COUNT_SCHEMA.positive(),
-    }),
-  ),
-  customWorkouts: createCollectionSchema(
-    'id',
-    CUSTOM_WORKOUT_SCHEMA.keys({ id: ID_SCHEMA, updatedAt: TIME_SCHEMA }),
-  ),
-  workoutLogs: createCollectionSchema(
-    'id',
-    LOG_SCHEMA.keys({
-      workoutId: ID_SCHEMA,
-      workoutName: Joi.string().max(200),
-      completedSteps: COUNT_SCHEMA,
-    }),
-  ),
-  walkLogs: createCollectionSchema(
-    'id',
-    LOG_SCHEMA.keys({
-      distanceM: QUANTITY_SCHEMA,
-      steps: COUNT_SCHEMA,
-      areStepsEstimated: FLAG_SCHEMA,
-      gapSec: QUANTITY_SCHEMA,
-      splitTimes: Joi.object({ metric: SPLIT_TIMES_SCHEMA, imperial: SPLIT_TIMES_SCHEMA }),
-      segmentStarts: Joi.array().items(TIME_SCHEMA),
-    }),
-  ),
-  planEnrollments: createCollectionSchema(
-    'id',
-    Joi.object({
-      id: ID_SCHEMA,
-      planKey: ID_SCHEMA,
-      startDate: DATE_SCHEMA,
-      endDate: DATE_SCHEMA.when('state', { is: 'active', then: Joi.allow(null) }),
-      completedDays: Joi.array().items(Joi.string()).unique(),
-      state: Joi.valid('active', 'completed', 'abandoned'),
-    }).custom(checkEnrollment),
-  ).custom(checkActivePlanCount),
+  challenges: createCollectionSchema('challenges', 'id'),
+  customWorkouts: createCollectionSchema('customWorkouts', 'id'),
+  workoutLogs: createCollectionSchema('workoutLogs', 'id'),
+  walkLogs: createCollectionSchema('walkLogs', 'id'),
+  planEnrollments: createCollectionSchema('planEnrollments', 'id').custom(checkEnrollments),
 });

@@ -8,7 +8,6 @@ import RowGroup from '../../components/settings/RowGroup';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { MAX_BACKUP_MB } from '../../domain/backup/backupFile';
 import { useAction } from '../../hooks/useAction';
 import { useBackupImport } from '../../hooks/useBackup';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
@@ -18,7 +17,7 @@ export default function BackupScreen() {
   const { colors } = useTheme();
   const storeName = useHealthStoreName();
   const exportBackup = useAction(useServices().backup.exportBackup);
-  const { preview, errorReason, pickFile, confirmImport, dismissResult } = useBackupImport();
+  const { preview, errorMessage, pickFile, confirmImport, dismissResult } = useBackupImport();
 
   function renderActionRow(name, icon, action) {
     return (
@@ -39,11 +38,11 @@ export default function BackupScreen() {
       <RowGroup title={t('backup.file.title')} footnote={t('backup.file.footnote', { storeName })}>
         {renderActionRow('export', 'share-outline', exportBackup)}
         {renderActionRow('import', 'download-outline', pickFile)}
-        {errorReason && (
+        {errorMessage && (
           <Notice
             icon="alert-circle-outline"
             color="red"
-            message={t(`backup.errors.${errorReason}`, { size: MAX_BACKUP_MB })}
+            message={errorMessage}
             testID="backup-error"
           />
         )}

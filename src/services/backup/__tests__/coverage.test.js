@@ -2,8 +2,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createSqlConnection } from '../../../../test/createSqlConnection';
-import { BACKUP_SCHEMA } from '../../../domain/backup/backupSchema';
+import { FIELDS_BY_COLLECTION } from '../../../domain/backup/backupSchema';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
+import { SETTINGS_SCHEMA } from '../../../domain/settingsSchema';
 import { BACKUP_DOCUMENT_NAMES, BACKUP_TABLES } from '../../../storage/backupRepository';
 import { openAppDatabase } from '../../../storage/database';
 
@@ -25,7 +26,6 @@ const EXCLUDED_DOCUMENTS = {
 };
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../..');
-const { keys: schemaFields } = BACKUP_SCHEMA.describe();
 
 async function selectNames(sql, parameters) {
   const database = await openAppDatabase(createSqlConnection);
@@ -50,7 +50,7 @@ test('every table is backed up or excluded', async () => {
 test.each(Object.entries(BACKUP_TABLES))(
   '%s has every column of its table',
   async (name, { tableName, jsonFields = [] }) => {
-    const expectedColumns = Object.keys(schemaFields[name].items[0].keys)
+    const expectedColumns = Object.keys(FIELDS_BY_COLLECTION[name])
       .map((field) => (jsonFields.includes(field) ? `${field}Json` : field))
       .map((field) => field.replace(/[A-Z]/g, '_$&').toLowerCase());
 
@@ -69,7 +69,7 @@ test('every document is backed up or excluded', () => {
 });
 
 test('every setting is backed up', () => {
-  expect(Object.keys(schemaFields.settings.keys).sort()).toEqual(
+  expect(Object.keys(SETTINGS_SCHEMA.describe().keys).sort()).toEqual(
     Object.keys(DEFAULT_SETTINGS).sort(),
   );
 });

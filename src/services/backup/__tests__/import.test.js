@@ -65,6 +65,14 @@ test.each([
   expect(await readUserData(device)).toEqual(expectedData);
 });
 
+test('names the top-level field that has an invalid value', async () => {
+  const editedText = editBackup(text, (backup) => (backup.walkLogs[0].date = '11/01/2027'));
+
+  await expect(importText(await startServices(), editedText)).rejects.toMatchObject({
+    fieldName: 'walkLogs',
+  });
+});
+
 test('refuses a file over 20 MB without reading it', async () => {
   const { adapters, services } = await startServices();
   const file = { sizeBytes: 20 * 1024 * 1024 + 1, readText: jest.fn() };

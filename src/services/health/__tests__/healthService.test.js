@@ -1,6 +1,6 @@
 import { advanceClock, restartServices, startServices } from '../../../../test/startServices';
 import { HealthPermissionError } from '../../../domain/health/HealthPermissionError';
-import { weightPlanSchema } from '../../../domain/weight/weightPlanSchema';
+import { WEIGHT_PLAN_SCHEMA } from '../../../domain/weight/weightPlanSchema';
 
 const TODAY = '2027-01-13';
 const OWN_SAMPLE = { time: '2027-01-10T07:00:00', kg: 90, clientId: 'first', version: 1 };
@@ -136,7 +136,7 @@ describe('weight plan', () => {
   test('satisfies the schema of the backup import', async () => {
     const { health } = await startWithPlan();
 
-    expect(weightPlanSchema.validate(await health.readWeightPlan()).error).toBeUndefined();
+    expect(WEIGHT_PLAN_SCHEMA.validate(await health.readWeightPlan()).error).toBeUndefined();
   });
 
   test('saves the height to the settings', async () => {
