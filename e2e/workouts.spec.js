@@ -107,3 +107,15 @@ test('dragging a handle reorders the steps', async ({ page, preview }) => {
 
   await expect(page.getByTestId('step-summary')).toHaveText([/Plank/, /Squat/]);
 });
+
+test('a double click on Add in the picker does not save the workout', async ({ page, preview }) => {
+  await openMyWorkouts({ page, preview }, createCustomWorkoutRows());
+  for (const testID of ['custom-workout', 'workout-edit', 'builder-add', 'exercise-arm-circles']) {
+    await page.getByTestId(testID).click();
+  }
+
+  await page.getByTestId('picker-add').dblclick({ delay: 60 });
+
+  await expect(page.getByTestId('builder-save')).toBeEnabled();
+  await expect(page.getByTestId('step-summary')).toHaveCount(3);
+});

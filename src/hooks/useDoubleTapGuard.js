@@ -1,9 +1,11 @@
 // For a button that appears where another was: the second tap of a double tap must not press it.
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { DOUBLE_TAP_MS } from '../domain/doubleTap';
 
-/** Returns a style that ignores touches for DOUBLE_TAP_MS after `isEnabled` becomes true. */
+/**
+ * Returns props that disable a Touchable for DOUBLE_TAP_MS after `isEnabled` becomes true. They set
+ * Pressable's `disabled`, because the dimming of `isDisabled` would flash.
+ */
 export function useDoubleTapGuard(isEnabled = true) {
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
@@ -16,9 +18,5 @@ export function useDoubleTapGuard(isEnabled = true) {
     };
   }, [isEnabled]);
 
-  return isEnabled && !hasDelayElapsed && styles.guarded;
+  return isEnabled && !hasDelayElapsed ? { disabled: true } : {};
 }
-
-const styles = StyleSheet.create({
-  guarded: { pointerEvents: 'none' },
-});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../pressGuardedButton';
 import { performAction, pressControl } from '../renderApp';
 import { createCoordinate, emitStraightWalk } from '../walkPoints';
 import { recordWalk, startWalk } from '../walkSteps';
@@ -38,7 +39,7 @@ test('acceptance check 7: a walk of 400 m shows 0.40 km and is saved with its ro
 
 test('a pause counts neither its time nor its displacement', async () => {
   const app = await recordWalk(200);
-  await pressControl('Pause');
+  await pressGuardedButton('Pause');
   await performAction(() =>
     emitStraightWalk(app, { northM: 200, distanceM: 2000, durationSec: 600 }),
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../pressGuardedButton';
 import { advanceClock, enterText, pressControl, pressTestId } from '../renderApp';
 import { pickExercises, renderSessionPlayer, renderWorkoutsTab } from '../workoutSteps';
 
@@ -8,11 +9,11 @@ test('acceptance check 4: a custom workout is created, edited and deleted', asyn
   await pressControl('New workout');
   await enterText('Workout name', 'Morning');
   await pickExercises(['march-in-place', 'arm-circles', 'side-bends']);
-  await pressControl('Save');
+  await pressGuardedButton('Save');
   await pressControl(/Morning.*3 exercises/);
   await pressControl('Edit');
   await enterText('Workout name', 'Evening');
-  await pressControl('Save');
+  await pressGuardedButton('Save');
   await pressControl(/Evening.*3 exercises/);
   await pressControl('Delete');
   await pressControl('Delete workout');

@@ -5,12 +5,13 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentStep, REST_EXTENSION_SEC } from '../../domain/session/stateMachine';
 import { getExerciseName } from '../../domain/workouts/exercises';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { isolateLtr } from '../../i18n/bidi';
 import { Button, Card, Chip, ListRow, Row } from '../common';
 import ThumbnailCard from '../workouts/ThumbnailCard';
 import { formatStepAmount } from '../workouts/workoutText';
 
-function NextStepCard({ session, onOpenExercise }) {
+function NextStepCard({ session, onOpenExercise, ...cardProps }) {
   const locale = useLocale();
   const { t, language } = locale;
   const { restSec } = getCurrentStep(session);
@@ -32,6 +33,7 @@ function NextStepCard({ session, onOpenExercise }) {
       chip={<Chip label={formatStepAmount(nextStep, locale)} />}
       accessibilityHint={formatStepAmount(nextStep, locale)}
       onPress={() => onOpenExercise(nextStep.exerciseKey)}
+      {...cardProps}
     />
   );
 }
@@ -39,11 +41,20 @@ function NextStepCard({ session, onOpenExercise }) {
 export default function PhaseActions({ session, onOpenExercise }) {
   const { t, formatNumber } = useLocale();
   const { extendRest, skipPhase } = useServices().session;
+  const guardProps = useDoubleTapGuard();
 
-  if (session.phase === 'exercise')
-    return <NextStepCard session={session} onOpenExercise={onOpenExercise} />;
+  if (session.phase === 'exercise') {
+    return <NextStepCard session={session} onOpenExercise={onOpenExercise} {...guardProps} />;
+  }
   if (session.phase === 'ready') {
-    return <Button variant="secondary" label={t('session.startNow')} onPress={skipPhase} />;
+    return (
+      <Button
+        variant="secondary"
+        label={t('session.startNow')}
+        onPress={skipPhase}
+        {...guardProps}
+      />
+    );
   }
   return (
     <Row>

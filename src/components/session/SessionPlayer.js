@@ -62,7 +62,10 @@ export default function SessionPlayer({ session }) {
   useFocusEffect(useCallback(() => pauseSession, [pauseSession]));
 
   const openExercise = (exerciseKey) => openOverlay('exercise', exerciseKey);
-  const phaseActions = <PhaseActions session={session} onOpenExercise={openExercise} />;
+  // The keys of PhaseActions and StepReadout restart their double tap guards.
+  const phaseActions = (
+    <PhaseActions key={session.phase} session={session} onOpenExercise={openExercise} />
+  );
   const header = (
     <StackHeader
       title={formatWorkoutName(session.workout, locale)}
@@ -102,7 +105,7 @@ export default function SessionPlayer({ session }) {
             isCompact={isCompact}
             onPress={() => openExercise(getCurrentStep(session).exerciseKey)}
           />
-          <StepReadout session={session} isCompact={isCompact} />
+          <StepReadout key={session.stepIndex} session={session} isCompact={isCompact} />
         </View>
         {isCompact && phaseActions}
       </Screen>

@@ -5,6 +5,7 @@ import { PHASE_HUES } from '../../constants/workoutPalette';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentStep, isRepStepActive } from '../../domain/session/stateMachine';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSessionState } from '../../hooks/useWorkouts';
 import { isolateLtr } from '../../i18n/bidi';
 import { AppText, Button, Row } from '../common';
@@ -26,6 +27,7 @@ export default function StepReadout({ session, isCompact }) {
   const locale = useLocale();
   const { t, formatNumber } = locale;
   const { completeRepStep } = useServices().session;
+  const guardProps = useDoubleTapGuard(isRepStepActive(session));
   const variant = isCompact ? 'counter' : 'timer';
   if (!isRepStepActive(session)) return <Countdown phase={session.phase} variant={variant} />;
 
@@ -46,6 +48,7 @@ export default function StepReadout({ session, isCompact }) {
         onPress={completeRepStep}
         style={[styles.done, !isCompact && styles.tall]}
         testID="session-done"
+        {...guardProps}
       />
     </Row>
   );

@@ -13,7 +13,7 @@ export default function WalkControls({ onDiscarded }) {
   const { t } = useLocale();
   const { walk } = useServices();
   const isPaused = useWalkStatus() === 'paused';
-  const pauseGuardStyle = useDoubleTapGuard(!isPaused);
+  const pauseGuardProps = useDoubleTapGuard(!isPaused);
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const resume = useRecordingStart();
   const stop = useAction(walk.stopWalk, { onSuccess: (isSaved) => setIsDiscardOffered(!isSaved) });
@@ -35,7 +35,8 @@ export default function WalkControls({ onDiscarded }) {
       <Button
         isDisabled={isEnding}
         isLoading={resume.isPending}
-        style={[styles.toggle, pauseGuardStyle]}
+        style={styles.toggle}
+        {...pauseGuardProps}
         {...toggleProps}
       />
       <Button

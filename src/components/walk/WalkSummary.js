@@ -12,7 +12,7 @@ import WalkReport from './WalkReport';
 export default function WalkSummary({ summary: { walkLog, polyline }, onClose }) {
   const { t } = useLocale();
   const { dismissSummary } = useServices().walk;
-  const guardStyle = useDoubleTapGuard();
+  const guardProps = useDoubleTapGuard();
   useEffect(() => dismissSummary, [dismissSummary]);
 
   return (
@@ -26,7 +26,7 @@ export default function WalkSummary({ summary: { walkLog, polyline }, onClose })
         />
       }
       footer={
-        <Button label={t('common.done')} onPress={onClose} style={guardStyle} testID="walk-done" />
+        <Button label={t('common.done')} onPress={onClose} testID="walk-done" {...guardProps} />
       }
     >
       {polyline.bounds && <FinishedRoute polyline={polyline} />}

@@ -4,7 +4,6 @@
 // `phase` is 'ready', 'exercise', 'rest' or 'finished'. In 'ready' and 'rest', stepIndex is the step
 // that follows. A repetition step has a null deadlineMs. Pausing freezes the time at pausedAtMs, and
 // resuming shifts the phase by the length of the pause.
-import { DOUBLE_TAP_MS } from '../doubleTap';
 import { calculateKcalPerKg } from '../workouts/steps';
 
 export const REST_EXTENSION_SEC = 15;
@@ -104,15 +103,8 @@ export function skipPhase(session, nowMs) {
     : enterPhase(totaledSession, { phase: 'rest', stepIndex, durationSec: restSec }, nowMs);
 }
 
-/** Without a rest between two repetition steps, a double tap on Done would complete both. */
-function isRepeatedTap(session, nowMs) {
-  const previousStep = session.workout.steps[session.stepIndex - 1];
-  const followsTap = previousStep?.mode === 'reps' && previousStep.restSec === 0;
-  return followsTap && nowMs - session.phaseStartMs < DOUBLE_TAP_MS;
-}
-
 export function completeRepStep(session, nowMs) {
-  if (!isRepStepActive(session) || isRepeatedTap(session, nowMs)) return session;
+  if (!isRepStepActive(session)) return session;
   return skipPhase(markStepCompleted(session), nowMs);
 }
 

@@ -1,4 +1,5 @@
 // Creates a custom workout, or edits route.params.workout. The picker returns addedExerciseKeys.
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -15,9 +16,17 @@ import { getStepFieldKey, hasStepError } from '../../domain/workouts/builderForm
 import { MAX_STEP_COUNT } from '../../domain/workouts/steps';
 import { useAction } from '../../hooks/useAction';
 import { useBuilderForm } from '../../hooks/useBuilderForm';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 
 // The pan needs vertical movement to activate, so it cancels neither a tap nor swipe back.
 const PAN_ACTIVATION_RANGE = [-8, 8];
+
+// The picker's Add button is at the same position.
+function SaveButton(buttonProps) {
+  const { t } = useLocale();
+  const guardProps = useDoubleTapGuard(useIsFocused());
+  return <Button label={t('common.save')} testID="builder-save" {...buttonProps} {...guardProps} />;
+}
 
 export default function BuilderScreen({ navigation, route }) {
   const { workout, addedExerciseKeys } = route.params ?? {};
@@ -82,14 +91,7 @@ export default function BuilderScreen({ navigation, route }) {
           title={t(workout ? 'workouts.builder.editTitle' : 'workouts.builder.newTitle')}
         />
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          isLoading={save.isPending}
-          onPress={handleSave}
-          testID="builder-save"
-        />
-      }
+      footer={<SaveButton isLoading={save.isPending} onPress={handleSave} />}
       isScrollable={false}
     >
       <ReorderableList

@@ -85,7 +85,7 @@ function PlanContent({ plan, enrollment }) {
 function PlanAction({ plan, enrollment, activeEnrollment }) {
   const { t, language } = useLocale();
   const isActive = enrollment?.state === 'active';
-  const guardStyle = useDoubleTapGuard(isActive);
+  const guardProps = useDoubleTapGuard(isActive);
 
   if (!isActive) {
     return (
@@ -101,8 +101,8 @@ function PlanAction({ plan, enrollment, activeEnrollment }) {
     <StartSessionButton
       workout={workout}
       label={t('workouts.plan.startNext')}
-      style={guardStyle}
       testID="plan-start-session"
+      {...guardProps}
     />
   );
 }

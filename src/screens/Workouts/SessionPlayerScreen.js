@@ -14,6 +14,7 @@ import SessionSummary from '../../components/session/SessionSummary';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useCelebrationSuspension } from '../../hooks/useCelebrations';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSessionState } from '../../hooks/useWorkouts';
 
 function SessionResult({ summary }) {
@@ -56,6 +57,8 @@ export default function SessionPlayerScreen({ navigation }) {
   const session = useSessionState((state) => state.session);
   const summary = useSessionState((state) => state.summary);
   const isDiscarded = !session && !summary;
+  const isFinished = !session || session.phase === 'finished';
+  const guardProps = useDoubleTapGuard(isFinished);
 
   // A badge that this session earns follows the summary instead of covering it.
   useCelebrationSuspension();
@@ -64,7 +67,7 @@ export default function SessionPlayerScreen({ navigation }) {
   }, [isDiscarded, navigation]);
 
   if (isDiscarded) return <Screen />;
-  if (session && session.phase !== 'finished') return <SessionPlayer session={session} />;
+  if (!isFinished) return <SessionPlayer session={session} />;
 
   const footer = (
     <Button
@@ -72,6 +75,7 @@ export default function SessionPlayerScreen({ navigation }) {
       label={t(summary ? 'common.continue' : 'common.close')}
       onPress={() => navigation.goBack()}
       testID="summary-close"
+      {...guardProps}
     />
   );
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../../../../test/pressGuardedButton';
 import {
   advanceClock,
   dismissCelebrations,
@@ -141,7 +142,7 @@ describe('past walks', () => {
   test('reads the route from the health store, with a retry', async () => {
     const { controls } = await recordWalk(400);
     await pressControl('Stop');
-    await pressControl('Done');
+    await pressGuardedButton('Done');
     await dismissCelebrations();
     controls.setHealthStoreMode('failing');
     for (const testID of ['open-walk', 'walk-open-past', 'past-walk']) await pressTestId(testID);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../../../../test/pressGuardedButton';
 import {
   advanceClock,
   performAction,
@@ -39,12 +40,22 @@ test.each([
 test('quitting saves the repetition step that was marked done', async () => {
   await renderSessionPlayer({ steps: [createRepStep('squat'), createRepStep('push-up')] });
   await pressTestId('session-skip');
-  await pressControl('Done');
+  await pressGuardedButton('Done');
 
   await pressControl('Quit workout');
   await pressControl('Save and finish');
 
   expect(screen.getByTestId('session-summary')).toHaveTextContent(/Every move counts.*1 of 2/);
+});
+
+test('a double tap on Done completes one of two steps that have no rest between them', async () => {
+  await renderSessionPlayer({ steps: [createRepStep('squat', 10, 0), createRepStep('push-up')] });
+  await pressTestId('session-skip');
+
+  await pressGuardedButton('Done');
+  await pressControl('Done');
+
+  expect(screen.getByText('Exercise 2 of 2')).toBeVisible();
 });
 
 test('quitting without saving returns to the tab with no session to resume', async () => {

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { generateWorkoutRows } from '../../../../dev/scenarios/generateWorkoutRows';
 import { START_TIME } from '../../../../test/createTestDevice';
+import { pressGuardedButton } from '../../../../test/pressGuardedButton';
 import {
+  advanceClock,
   dismissCelebrations,
   enterText,
   performAction,
@@ -20,7 +22,7 @@ async function renderWorkoutEditor() {
 }
 
 async function saveAndReadSteps({ services }) {
-  await pressTestId('builder-save');
+  await pressGuardedButton('Save');
   const [workout] = await services.workouts.listCustomWorkouts();
   return workout.steps;
 }
@@ -81,7 +83,7 @@ describe('builder', () => {
     await renderWorkoutsTab();
 
     await pressTestId('open-builder');
-    await pressTestId('builder-save');
+    await pressGuardedButton('Save');
 
     expect(screen.getByText('Give your workout a name.')).toBeVisible();
     expect(screen.getByText('Add at least one exercise.')).toBeVisible();
@@ -93,7 +95,7 @@ describe('builder', () => {
     await pressControl(/^Squat/);
     await enterText('Time (seconds)', '301');
     await pressControl(/^Squat/);
-    await pressTestId('builder-save');
+    await pressGuardedButton('Save');
 
     expect(screen.getByText('Enter a whole number from 10 to 300.')).toBeVisible();
     expect(screen.getByTestId('step-amount')).toHaveDisplayValue('301');
@@ -127,12 +129,21 @@ describe('builder', () => {
     expect(steps.map((step) => step.exerciseKey)).toEqual(['squat', 'arm-circles', 'plank']);
   });
 
+  test('disables Save just after the picker closes', async () => {
+    await renderWorkoutEditor();
+    await advanceClock(1000);
+
+    await pickExercises(['arm-circles']);
+
+    expect(screen.getByTestId('builder-save')).toBeDisabled();
+  });
+
   test('asks before discarding the edits of a failed save', async () => {
     const { connection } = await renderWorkoutEditor();
     await enterText('Workout name', 'Night');
     jest.spyOn(connection, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
 
-    await pressTestId('builder-save');
+    await pressGuardedButton('Save');
     await pressTestId('header-back');
     await pressControl('Keep editing');
 
