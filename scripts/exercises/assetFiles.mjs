@@ -2,7 +2,7 @@
 import { createDotLottie, createLottie } from './lottieWriter.mjs';
 import { EXERCISES, PORTRAIT } from './poses/index.mjs';
 import { solvePose } from './rig.mjs';
-import { createScene, SEXES } from './scene.mjs';
+import { createScene, createStillScene, SEXES } from './scene.mjs';
 import { createSvg, expandToSquare } from './svgWriter.mjs';
 import { sampleFrames } from './timeline.mjs';
 
@@ -12,9 +12,8 @@ const getAnimationName = (key, sex) => `${key}-${sex}.lottie`;
 
 function createStill(exercise, sex) {
   const skeleton = solvePose(exercise.still, exercise.view);
-  const props = [...exercise.props, ...exercise.stillProps];
-  const { parts, bounds } = createScene({ ...exercise, props }, sex, [skeleton]);
-  return createSvg({ parts, bounds: expandToSquare(bounds) }, skeleton);
+  const scene = createStillScene(exercise, sex, skeleton);
+  return createSvg({ ...scene, bounds: expandToSquare(scene.bounds) }, skeleton);
 }
 
 export function createExerciseFiles(exerciseKey) {

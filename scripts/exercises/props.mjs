@@ -31,13 +31,13 @@ export function createMatShapes(minX, maxX) {
 }
 
 /** A wall whose surface is at `surfaceX`. It extends towards +x when `extentSign` is 1. */
-export function createWallShapes(surfaceX, extentSign) {
+export function createWallShapes(surfaceX, extentSign, height = WALL_HEIGHT) {
   const rearX = surfaceX + extentSign * WALL_THICKNESS;
   const edgeX = surfaceX + extentSign * 1.5;
-  const pathData = `M${surfaceX} 0 L${surfaceX} ${-WALL_HEIGHT} L${rearX} ${-WALL_HEIGHT} L${rearX} 0 Z`;
+  const pathData = `M${surfaceX} 0 L${surfaceX} ${-height} L${rearX} ${-height} L${rearX} 0 Z`;
   return [
     { ...fillPath(COLORS.neutral, pathData), opacity: 0.35 },
-    strokePath(COLORS.neutral, 3, `M${edgeX} -1 L${edgeX} ${1 - WALL_HEIGHT}`),
+    strokePath(COLORS.neutral, 3, `M${edgeX} -1 L${edgeX} ${1 - height}`),
   ];
 }
 

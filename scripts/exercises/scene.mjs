@@ -4,6 +4,7 @@ import { createSideViewParts } from './characters/sideView.mjs';
 import { rotatePoint } from './geometry.mjs';
 import { sampleOutline } from './paths.mjs';
 import { createMatShapes, createShadowShapes } from './props.mjs';
+import { solvePose } from './rig.mjs';
 import { resolvePath } from './shapes.mjs';
 
 export const SEXES = ['female', 'male'];
@@ -61,4 +62,21 @@ export function createScene(exercise, sex, skeletons) {
   const floorShapes = createFloorShapes(Math.round(minX), Math.round(maxX));
   const parts = [{ bone: 'world', shapes: [...floorShapes, ...exercise.props] }, ...characterParts];
   return { parts, bounds: measureBounds(parts, skeletons) };
+}
+
+/** Keeps the filled shapes of `part`, without their colours. */
+function removePaint({ bone, shapes }) {
+  return { bone, shapes: shapes.filter(({ fill }) => fill).map(({ path }) => ({ path })) };
+}
+
+/** The scene of `skeleton` with the stillProps and, as `silhouette`, the exercise's second pose. */
+export function createStillScene(exercise, sex, skeleton) {
+  const stillExercise = { ...exercise, props: [...exercise.props, ...exercise.stillProps] };
+  if (!exercise.silhouette) return createScene(stillExercise, sex, [skeleton]);
+
+  const silhouette = {
+    parts: createCharacterParts(exercise, sex).map(removePaint),
+    skeleton: solvePose(exercise.silhouette, exercise.view),
+  };
+  return { ...createScene(stillExercise, sex, [skeleton, silhouette.skeleton]), silhouette };
 }

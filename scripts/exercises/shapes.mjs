@@ -2,7 +2,7 @@
 // function of the skeleton where it deforms. A part is { bone, shapes }, drawn in that bone's space.
 import { deformPath, parsePath } from './paths.mjs';
 
-const OUTLINE_WIDTH = 1.1;
+export const OUTLINE_WIDTH = 1.1;
 
 function normalizePath(path) {
   return typeof path === 'string' ? parsePath(path) : path;
@@ -23,6 +23,10 @@ export function outlinePath(fill, stroke, path) {
 
 export function mirrorShape(shape) {
   return { ...shape, path: deformPath(shape.path, ([x, y]) => [-x, y]) };
+}
+
+export function addReflection(shape) {
+  return [shape, mirrorShape(shape)];
 }
 
 export function resolvePath({ path }, skeleton) {

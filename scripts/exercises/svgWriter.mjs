@@ -2,11 +2,12 @@
 // cubic commands: the iOS decoder misreads arc flags, and neither native decoder has full CSS.
 import { getDistance, roundNumber, subtractPoints } from './geometry.mjs';
 import { listSegments } from './paths.mjs';
-import { resolvePath } from './shapes.mjs';
+import { OUTLINE_WIDTH, resolvePath } from './shapes.mjs';
 
 const PADDING = 6;
 // Keeps a compact pose, such as kneeling, from being drawn much larger than a standing one.
 const MIN_FRAME_SIZE = 270;
+const SILHOUETTE = { color: '#8794A8', opacity: 0.4 };
 
 const roundPoint = (point) => point.map((value) => roundNumber(value));
 
@@ -27,10 +28,10 @@ function formatShape(shape, skeleton) {
   const segments = listSegments(path).map(formatSegment).join('');
   const attributes = {
     d: `M${formatPoints([path.vertices[0].point])}${segments}${path.isClosed ? 'z' : ''}`,
-    fill: shape.fill ?? 'none',
+    fill: shape.fill,
     'fill-opacity': shape.opacity,
     stroke: shape.stroke,
-    'stroke-width': shape.strokeWidth,
+    'stroke-width': shape.strokeWidth === OUTLINE_WIDTH ? undefined : shape.strokeWidth,
   };
   const attributeTexts = Object.entries(attributes)
     .filter(([, value]) => value !== undefined)
@@ -41,8 +42,8 @@ function formatShape(shape, skeleton) {
 function formatPart({ bone, shapes }, skeleton) {
   const { position, rotation } = skeleton.bones[bone];
   const transform = `translate(${roundPoint(position).join(' ')}) rotate(${roundNumber(rotation)})`;
-  const elements = shapes.map((shape) => formatShape(shape, skeleton));
-  return `<g transform="${transform}">${elements.join('')}</g>`;
+  const markup = shapes.map((shape) => formatShape(shape, skeleton)).join('');
+  return bone === 'world' ? markup : `<g transform="${transform}">${markup}</g>`;
 }
 
 /** Returns the smallest square with `bounds` at its centre. */
@@ -52,13 +53,19 @@ export function expandToSquare({ minX, minY, maxX, maxY }) {
   return { minX: x - halfSize, minY: y - halfSize, maxX: x + halfSize, maxY: y + halfSize };
 }
 
-export function createSvg({ parts, bounds: { minX, minY, maxX, maxY } }, skeleton) {
+function formatSilhouette({ parts, skeleton }) {
+  const elements = parts.map((part) => formatPart(part, skeleton));
+  return `<g fill="${SILHOUETTE.color}" opacity="${SILHOUETTE.opacity}">${elements.join('')}</g>`;
+}
+
+export function createSvg({ parts, silhouette, bounds: { minX, minY, maxX, maxY } }, skeleton) {
   const [width, height] = [maxX - minX, maxY - minY].map((size) => Math.round(size) + 2 * PADDING);
   const origin = roundPoint([minX - PADDING, minY - PADDING]);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"`,
     ` viewBox="${origin.join(' ')} ${width} ${height}">`,
-    '<g stroke-linecap="round" stroke-linejoin="round">',
+    `<g fill="none" stroke-width="${OUTLINE_WIDTH}" stroke-linecap="round" stroke-linejoin="round">`,
+    silhouette ? formatSilhouette(silhouette) : '',
     ...parts.map((part) => formatPart(part, skeleton)),
     '</g></svg>\n',
   ].join('');

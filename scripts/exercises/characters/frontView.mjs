@@ -2,16 +2,12 @@
 import { interpolateVector, rotatePoint, subtractPoints, transformPoint } from '../geometry.mjs';
 import { createEllipse, parsePath } from '../paths.mjs';
 import { SIDES } from '../rig.mjs';
-import { fillPath, mirrorShape, outlinePath, strokePath } from '../shapes.mjs';
+import { addReflection, fillPath, mirrorShape, outlinePath, strokePath } from '../shapes.mjs';
 import { createArmParts, createFrontShoeParts, createTrouserParts } from './limbs.mjs';
 import { PALETTES } from './palettes.mjs';
 import { skinTorsoShape } from './torso.mjs';
 
 const HEM_LENGTH = 54;
-
-function addReflection(shape) {
-  return [shape, mirrorShape(shape)];
-}
 
 // The tunic runs from the waist along the outside of each thigh, and its hem hangs between them.
 function createSkirtPath({ bones }) {

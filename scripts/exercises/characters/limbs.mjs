@@ -1,7 +1,7 @@
 // The parts of one arm and one leg. Each is drawn hanging down from its joint.
-import { createCapsule } from '../paths.mjs';
+import { createCapsule, createEllipse } from '../paths.mjs';
 import { LENGTHS } from '../rig.mjs';
-import { fillPath, outlinePath, strokePath } from '../shapes.mjs';
+import { addReflection, fillPath, OUTLINE_WIDTH, outlinePath, strokePath } from '../shapes.mjs';
 
 const HAND_PATHS = {
   open: `M-4.8 0 C-4.8 -6 4.8 -6 4.8 0 Q8 4 9.2 11 C9.4 14 6.4 14 4.4 10
@@ -9,12 +9,22 @@ const HAND_PATHS = {
   fist: `M-4.8 0 C-4.8 -6 4.8 -6 4.8 0 Q9 4 8.2 10 Q8 17 1.5 17 Q-6.6 17.5 -6.6 11 Q-6.6 5 -4.8 0 Z`,
 };
 
+// A contour separates an arm from the torso, and a forearm from its upper arm. It is open at the
+// limb's own joint, so that no line crosses the shoulder or the elbow.
 function createLongSleeveShapes(colors) {
   return {
-    upperArm: [fillPath(colors.sleeve, createCapsule(LENGTHS.upperArm, 11, 9))],
+    upperArm: [
+      fillPath(colors.sleeve, createEllipse([0, 0], 11)),
+      outlinePath(
+        colors.sleeve,
+        colors.trim,
+        'M-11 0 Q-11 24 -9 54 C-8.4 66 8.4 66 9 54 Q11 24 11 0',
+      ),
+    ],
     forearm: [
-      fillPath(colors.sleeve, 'M-9 0 C-9 -12 9 -12 9 0 Q9.4 24 7 44 L-7 44 Q-9.4 24 -9 0 Z'),
-      fillPath(colors.trim, 'M-6.8 43 L6.8 43 L6.2 48.5 L-6.2 48.5 Z'),
+      fillPath(colors.sleeve, createEllipse([0, 0], 8.5)),
+      outlinePath(colors.sleeve, colors.trim, 'M-9 0 Q-9.4 24 -7 44 L7 44 Q9.4 24 9 0'),
+      fillPath(colors.trim, 'M-7.2 43 L7.2 43 L6.2 48.5 L-6.2 48.5 Z'),
     ],
   };
 }
@@ -22,14 +32,15 @@ function createLongSleeveShapes(colors) {
 function createShortSleeveShapes(colors) {
   return {
     upperArm: [
-      fillPath(colors.skin, createCapsule(LENGTHS.upperArm, 10.5, 8.5)),
-      fillPath(
-        colors.sleeve,
-        'M-12 0 C-12 -16 12 -16 12 0 Q12.6 16 11.5 30 L-11.5 30 Q-12.6 16 -12 0 Z',
-      ),
-      fillPath(colors.trim, 'M-11.6 28.5 L11.6 28.5 L11.3 32 L-11.3 32 Z'),
+      outlinePath(colors.skin, colors.skinLine, 'M-10 28 L-8.5 54 C-8 65.3 8 65.3 8.5 54 L10 28'),
+      fillPath(colors.sleeve, createEllipse([0, 0], 12)),
+      outlinePath(colors.sleeve, colors.trim, 'M-12 0 Q-12.6 16 -11.5 30 L11.5 30 Q12.6 16 12 0'),
+      fillPath(colors.trim, 'M-12 28.5 L12 28.5 L11.7 32 L-11.7 32 Z'),
     ],
-    forearm: [fillPath(colors.skin, createCapsule(LENGTHS.forearm, 8.5, 5))],
+    forearm: [
+      fillPath(colors.skin, createCapsule(LENGTHS.forearm, 8, 4.6)),
+      ...addReflection(strokePath(colors.skinLine, OUTLINE_WIDTH, 'M8.5 0 C8.5 18 6 32 4.8 50')),
+    ],
   };
 }
 
@@ -38,7 +49,10 @@ export function createArmParts({ sex, side, colors, handShape }) {
     sex === 'female' ? createLongSleeveShapes(colors) : createShortSleeveShapes(colors);
   return [
     { bone: `upperArm${side}`, shapes: shapes.upperArm },
-    { bone: `hand${side}`, shapes: [fillPath(colors.skin, HAND_PATHS[handShape])] },
+    {
+      bone: `hand${side}`,
+      shapes: [outlinePath(colors.skin, colors.skinLine, HAND_PATHS[handShape])],
+    },
     { bone: `forearm${side}`, shapes: shapes.forearm },
   ];
 }

@@ -1,6 +1,6 @@
 // The colours of each character. `near` and `far` colour the limbs; the far side is darker.
 const NEAR_LEG = { trousers: '#56679A', stripe: '#8293C6', shoe: '#F2F5FA', shoeLine: '#8F9CB3' };
-const FAR_LEG = { trousers: '#3F4D78', shoe: '#B9C2D1', shoeLine: '#7C889D' };
+const FAR_LEG = { trousers: '#42517E', shoe: '#B9C2D1', shoeLine: '#7C889D' };
 
 export const PALETTES = {
   female: {
@@ -14,8 +14,22 @@ export const PALETTES = {
     hijabLine: '#BFA784',
     eyes: '#4A342B',
     lips: '#B9634F',
-    near: { ...NEAR_LEG, sleeve: '#52DCC2', trim: '#22A990', skin: '#EDBA94', sole: '#2BC4A8' },
-    far: { ...FAR_LEG, sleeve: '#1A8572', trim: '#146D5D', skin: '#C8946E', sole: '#1A8572' },
+    near: {
+      ...NEAR_LEG,
+      sleeve: '#52DCC2',
+      trim: '#1D9A83',
+      skin: '#EDBA94',
+      skinLine: '#C48B64',
+      sole: '#2BC4A8',
+    },
+    far: {
+      ...FAR_LEG,
+      sleeve: '#1A8572',
+      trim: '#146D5D',
+      skin: '#C8946E',
+      skinLine: '#A97753',
+      sole: '#1A8572',
+    },
   },
   male: {
     top: '#F2994A',
@@ -23,10 +37,24 @@ export const PALETTES = {
     frontSleeve: '#F8A65B',
     skin: '#DDA67C',
     skinShade: '#C48C63',
-    hair: '#553A2E',
+    hair: '#654434',
     eyes: '#3B2922',
     lips: '#FFF6EC',
-    near: { ...NEAR_LEG, sleeve: '#FFB46E', trim: '#DE8337', skin: '#DDA67C', sole: '#F2994A' },
-    far: { ...FAR_LEG, sleeve: '#B4682A', trim: '#9A5721', skin: '#B47F58', sole: '#B4682A' },
+    near: {
+      ...NEAR_LEG,
+      sleeve: '#FFB46E',
+      trim: '#D67B2F',
+      skin: '#DDA67C',
+      skinLine: '#B47C53',
+      sole: '#F2994A',
+    },
+    far: {
+      ...FAR_LEG,
+      sleeve: '#B4682A',
+      trim: '#9A5721',
+      skin: '#B47F58',
+      skinLine: '#976542',
+      sole: '#B4682A',
+    },
   },
 };

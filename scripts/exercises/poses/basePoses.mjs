@@ -26,7 +26,7 @@ export const LEG_REACH = 156.8;
 export const SHOULDER_HEIGHTS = { hands: 109.5, forearms: 63.5 };
 
 export const STANDING = {
-  hip: [2, -170.8],
+  hip: [2, -170.95],
   arms: [bendArm(-4, 14), bendArm(4, 16)],
   legs: pairLimbs(plantFoot(0)),
 };
@@ -34,18 +34,19 @@ export const STANDING = {
 export const SQUAT_TORSO = { hip: [-50, -98], lean: 38, curl: -6, nod: -22 };
 
 export const FRONT_STANDING = {
-  hip: [0, -170.8],
+  hip: [0, -170.9],
   arms: pairLimbs(bendArm(11, -4)),
   legs: pairLimbs(plantFoot(17)),
 };
 
 export const FRONT_FEET_APART = {
   ...FRONT_STANDING,
-  hip: [0, -169.2],
+  hip: [0, -169.44],
   legs: pairLimbs(plantFoot(34)),
 };
 
 export const HAND_ON_HIP = attachHand('pelvis', [37, -24], -50);
+export const SIDE_HANDS_ON_HIPS = pairLimbs(attachHand('pelvis', [-6, -16], 50));
 
 /** On the back with the head towards -x, knees bent and arms on the floor. */
 export const SUPINE = {

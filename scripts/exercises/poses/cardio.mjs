@@ -20,14 +20,14 @@ import {
 } from './limbPoses.mjs';
 
 function createJumpingJacks() {
-  const closed = { ...FRONT_STANDING, hip: [0, -170.3] };
+  const closed = { ...FRONT_STANDING, hip: [0, -170.7] };
   const airborne = {
     hip: [0, -184],
     arms: pairLimbs(bendArm(85, 12)),
     legs: pairLimbs(positionAnkle([44, -30.5], 8)),
   };
   const open = {
-    hip: [0, -160.4],
+    hip: [0, -161.3],
     arms: pairLimbs(bendArm(152, 38)),
     legs: pairLimbs(plantFoot(66)),
   };
@@ -88,7 +88,7 @@ function createSquatJump() {
   const jumpKeyframes = createJumpKeyframes(0, { takeOffArm: -20, flightArm: -38 });
   return {
     still: squat,
-    stillProps: createArrowShapes('M104 -30 L', [104, -150], 180),
+    stillProps: createArrowShapes('M146 -60 L', [146, -210], 180),
     keyframes: [...jumpKeyframes, moveTo(squat, 0.7, { easing: 'out', holdSec: 0.5 })],
   };
 }
@@ -113,20 +113,18 @@ function createBurpee() {
     arms,
     legs: pairLimbs(positionAnkle([100, -56], 75)),
   };
+  const jumpKeyframes = createJumpKeyframes(footX, { takeOffArm: 115, flightArm: 160 });
   return {
     hasMat: true,
-    still: crouch,
-    stillProps: [
-      ...createArrowShapes('M138 -36 Q100 -52', [72, -22], -42),
-      ...createArrowShapes('M196 -142 L', [196, -210], 180),
-    ],
+    still: { ...jumpKeyframes[1].pose, arms: bendBothArms(128, 14) },
+    silhouette: plank,
     keyframes: [
       moveTo(crouch, 0.7, { holdSec: 0.15 }),
       moveTo(kick, 0.27, { easing: 'in' }),
       moveTo(plank, 0.27, { easing: 'out', holdSec: 0.6 }),
       moveTo(kick, 0.27, { easing: 'in' }),
       moveTo(crouch, 0.27, { easing: 'out', holdSec: 0.3 }),
-      ...createJumpKeyframes(footX, { takeOffArm: 115, flightArm: 160 }),
+      ...jumpKeyframes,
       moveTo(landing, 0.27, { easing: 'out' }),
       moveTo(standing, 0.4, { holdSec: 0.2 }),
     ],
@@ -135,8 +133,19 @@ function createBurpee() {
 
 function createMountainClimber() {
   const rearFoot = plantFoot(4, 70);
-  const torso = { ...createPike(rearFoot, [252, -109]), nod: -8, arms: HIGH_PLANK.arms };
-  const passing = { ...torso, legs: pairLimbs(positionAnkle([84, -48], 85)) };
+  const shoulder = [252, -109];
+  const torso = {
+    ...createPike(rearFoot, shoulder),
+    pivot: shoulder,
+    nod: -8,
+    arms: HIGH_PLANK.arms,
+  };
+  const passing = {
+    ...torso,
+    ...anchorShoulders(shoulder, { lean: 100 }),
+    nod: -18,
+    legs: pairLimbs(positionAnkle([72, -40], 72)),
+  };
   const kneeDrive = { ...torso, legs: [positionAnkle([152, -46], 90), rearFoot] };
   return {
     hasMat: true,
@@ -148,25 +157,31 @@ function createMountainClimber() {
   };
 }
 
+// The weight stays on the standing leg, and the other foot taps the floor.
 function createStepJacks() {
   const standingFoot = FRONT_STANDING.legs[1];
   const stepping = {
-    hip: [8, -170.2],
-    lean: -3,
-    curl: 6,
+    hip: [-2, -170.6],
     arms: pairLimbs(bendArm(80, 12)),
     legs: [bendLeg(19, 6, 10), standingFoot],
   };
   const open = {
-    hip: [33, -165.8],
+    hip: [7, -163],
+    lean: 3,
+    curl: -8,
     arms: pairLimbs(bendArm(150, 32)),
-    legs: [plantFoot(84), standingFoot],
+    legs: [plantFoot(80, 26), standingFoot],
   };
   const keyframes = [open, FRONT_STANDING].flatMap((pose) => [
     moveTo(stepping, 0.3, { easing: 'in' }),
     moveTo(pose, 0.3, { easing: 'out' }),
   ]);
-  return { view: 'front', still: stepping, keyframes: alternateSides(keyframes, mirrorPose) };
+  return {
+    view: 'front',
+    still: { ...open, arms: pairLimbs(bendArm(108, 16)) },
+    stillProps: createArrowShapes('M108 -64 L', [152, -64], 90),
+    keyframes: alternateSides(keyframes, mirrorPose),
+  };
 }
 
 function createShadowBoxing() {
@@ -211,7 +226,7 @@ export const CARDIO_EXERCISES = {
   },
   'butt-kicks': {
     handShape: 'fist',
-    keyframes: createRunKeyframes({ raisedLeg: bendLeg(-8, 134, 22), lean: 7, armSwing: -32 }),
+    keyframes: createRunKeyframes({ raisedLeg: bendLeg(-6, 146, 26), lean: 7, armSwing: -32 }),
   },
   'squat-jump': createSquatJump(),
   burpee: createBurpee(),

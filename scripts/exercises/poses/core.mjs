@@ -12,7 +12,7 @@ import {
 import { alternateSides, createHold, createRepetition, moveTo } from './keyframes.mjs';
 import { attachHand, bendArm, bendBothArms, bendLeg, pairLimbs } from './limbPoses.mjs';
 
-const HANDS_BEHIND_HEAD = [attachHand('head', [2, -8], 222), attachHand('head', [6, -12], 222)];
+const HANDS_BEHIND_HEAD = [attachHand('head', [4, -4], 225), attachHand('head', [8, -8], 225)];
 const TABLETOP_LEG = bendLeg(178, 88, 20);
 const CURLED_TORSO = { ...SUPINE, lean: -73, curl: 42, nod: 6 };
 
@@ -32,8 +32,8 @@ const HOLLOW_BODY = {
   ...SUPINE,
   lean: -80,
   curl: 30,
-  nod: 12,
-  arms: bendBothArms(248, 3),
+  nod: 18,
+  arms: bendBothArms(252, 3),
   legs: raiseLegs(108),
 };
 
@@ -87,7 +87,7 @@ const EXERCISES_WITHOUT_MAT = {
           lean: -66,
           curl: 54,
           nod: 0,
-          twist: -6,
+          twist: -8,
           arms: HANDS_BEHIND_HEAD,
           legs: [bendLeg(110, 4, 30), bendLeg(210, 116, 25)],
         },
@@ -116,7 +116,7 @@ const EXERCISES_WITHOUT_MAT = {
         {
           ...SUPINE,
           arms: [DEAD_BUG_START.arms[0], bendArm(256, 4)],
-          legs: [bendLeg(99, 3, 20), TABLETOP_LEG],
+          legs: [bendLeg(104, 3, 20), TABLETOP_LEG],
         },
         { durationSec: 1.2, returnSec: 1 },
       ),
@@ -141,17 +141,17 @@ const EXERCISES_WITHOUT_MAT = {
       { ...PRONE, arms: pairLimbs(bendArm(72, 13, 5)) },
       {
         ...PRONE,
-        lean: 77,
-        curl: -26,
-        nod: -4,
-        arms: bendBothArms(93, 4),
-        legs: [bendLeg(-100, 4, 55), bendLeg(-103, 4, 55)],
+        lean: 73,
+        curl: -32,
+        nod: -2,
+        arms: bendBothArms(92, 10),
+        legs: [bendLeg(-103, 4, 55), bendLeg(-106, 4, 55)],
       },
       { durationSec: 1.1, returnSec: 1.2, holdSec: 0.6 },
     ),
   },
   'hollow-hold': {
-    keyframes: createHold(HOLLOW_BODY, { arms: bendBothArms(246, 3), legs: raiseLegs(110) }),
+    keyframes: createHold(HOLLOW_BODY, { arms: bendBothArms(250, 3), legs: raiseLegs(110) }),
   },
   'sit-up': {
     still: { ...SUPINE, lean: -34, curl: 34, arms: bendBothArms(88, 6) },

@@ -1,4 +1,5 @@
-// Every exercise by key, as { view, keyframes, still, props, stillProps, hasMat, handShape }.
+// Every exercise by key, as
+// { view, keyframes, still, silhouette?, props, stillProps, hasMat, handShape }.
 import { FRONT_STANDING, HAND_ON_HIP } from './basePoses.mjs';
 import { CARDIO_EXERCISES } from './cardio.mjs';
 import { CORE_EXERCISES } from './core.mjs';

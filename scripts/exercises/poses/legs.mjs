@@ -10,6 +10,7 @@ import {
   KNEELING_LEG,
   LEG_REACH,
   QUADRUPED,
+  SIDE_HANDS_ON_HIPS,
   SQUAT_TORSO,
   STANDING,
   SUPINE,
@@ -18,7 +19,7 @@ import { alternateSides, createCycle, createHold, createRepetition, moveTo } fro
 import { attachHand, bendArm, bendBothArms, bendLeg, pairLimbs, plantFoot } from './limbPoses.mjs';
 
 const LUNGE_STRIDE = 182;
-const HANDS_AT_CHEST = pairLimbs(bendArm(30, -148, -14));
+const HANDS_AT_CHEST = pairLimbs(bendArm(30, -138, -30));
 
 /** A lunge from standing at x = 0, with the front foot at `frontX`. The near leg steps first. */
 function createLungeKeyframes(frontX) {
@@ -88,9 +89,9 @@ function createSideLungePose(phase) {
 }
 
 function createCalfRaisePose(phase) {
-  const foot = plantFoot(0, 22 * (1 - Math.cos(phase)));
+  const foot = plantFoot(0, 25 * (1 - Math.cos(phase)));
   const [ankleX, ankleY] = getAnklePosition(foot);
-  return { ...STANDING, hip: [ankleX + 2, ankleY - LEG_REACH], legs: pairLimbs(foot) };
+  return { hip: [ankleX + 2, ankleY - LEG_REACH], arms: SIDE_HANDS_ON_HIPS, legs: pairLimbs(foot) };
 }
 
 const BRIDGE_FOOT = plantFoot(72);
@@ -123,7 +124,7 @@ export const LEG_EXERCISES = {
     keyframes: createCycle(5.6, createSideLungePose),
   },
   'wall-sit': {
-    props: createWallShapes(-103, -1),
+    props: createWallShapes(-103, -1, 270),
     keyframes: createHold({
       ...STANDING,
       hip: [-80, -93],

@@ -9,6 +9,7 @@ import {
   LEG_REACH,
   PRONE,
   QUADRUPED,
+  SIDE_HANDS_ON_HIPS,
   STANDING,
   SUPINE,
 } from './basePoses.mjs';
@@ -61,12 +62,12 @@ function createCalfStretch() {
 }
 
 function createCobraKeyframes() {
-  const arms = pairLimbs(plantHand(84));
+  const arms = pairLimbs(plantHand(86));
   const lowered = { ...PRONE, lean: 82, curl: -14, arms };
-  const raised = { ...PRONE, lean: 55, curl: -62, nod: -10, arms };
+  const raised = { ...PRONE, lean: 43, curl: -66, nod: -8, arms };
   return [
     moveTo(raised, 1.8),
-    moveTo({ ...raised, lean: 53, curl: -66, breath: 1 }, 1.8),
+    moveTo({ ...raised, lean: 41, curl: -70, breath: 1 }, 1.8),
     moveTo(raised, 1.8),
     moveTo(lowered, 1.6, { holdSec: 0.5 }),
   ];
@@ -75,8 +76,8 @@ function createCobraKeyframes() {
 export const STRETCHING_EXERCISES = {
   'forward-fold': {
     keyframes: createHold(
-      { ...STANDING, hip: [-20, -167], lean: 124, curl: 50, nod: 6, arms: bendBothArms(-32, 12) },
-      { lean: 118, curl: 44, arms: bendBothArms(-26, 12) },
+      { ...STANDING, hip: [-20, -168.6], lean: 117, curl: 44, nod: 10, arms: bendBothArms(-14, 8) },
+      { lean: 110, curl: 38, arms: bendBothArms(-10, 8) },
     ),
   },
   'quad-stretch': createQuadStretch(),
@@ -85,7 +86,7 @@ export const STRETCHING_EXERCISES = {
     keyframes: createHold(
       {
         ...createKneelingHip(26),
-        arms: [attachHand('pelvis', [-4, -22], 55), attachHand('thigh1', [21, 40], -4)],
+        arms: [SIDE_HANDS_ON_HIPS[0], attachHand('thigh1', [21, 40], -4)],
         legs: [KNEELING_LEG, plantFoot(121)],
       },
       createKneelingHip(14),

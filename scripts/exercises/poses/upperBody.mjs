@@ -1,5 +1,6 @@
 // Upper-body exercises.
-import { createChairShapes, createWallShapes, SEAT_HEIGHT } from '../props.mjs';
+import { createArrowShapes, createChairShapes, createWallShapes, SEAT_HEIGHT } from '../props.mjs';
+import { addReflection } from '../shapes.mjs';
 import {
   alignTorso,
   createPike,
@@ -80,7 +81,7 @@ export const UPPER_BODY_EXERCISES = {
     }),
   },
   'incline-push-up': {
-    props: [...createWallShapes(334, 1), ...createChairShapes(252, 1)],
+    props: [...createWallShapes(334, 1, 250), ...createChairShapes(252, 1)],
     ...createPushUp({
       leg: plantFoot(0, 55),
       arms: pairLimbs(plantHand(258, SEAT_HEIGHT)),
@@ -109,12 +110,16 @@ export const UPPER_BODY_EXERCISES = {
     keyframes: alternateSides(
       createRepetition(
         HIGH_PLANK,
-        { ...HIGH_PLANK, arms: [attachHand('chest', [24, -8], 265), PLANTED_HAND] },
+        { ...HIGH_PLANK, arms: [attachHand('chest', [27, -8], 285), PLANTED_HAND] },
         { durationSec: 0.5, holdSec: 0.15 },
       ),
     ),
   },
   'plank-up-down': {
+    stillProps: [
+      ...createArrowShapes('M200 -130 L', [200, -166], 180),
+      ...createArrowShapes('M200 -130 L', [200, -100], 0),
+    ],
     hasMat: true,
     keyframes: alternateSides([
       moveTo(HALF_RAISED_PLANK, 0.6),
@@ -126,6 +131,7 @@ export const UPPER_BODY_EXERCISES = {
   'overhead-press': {
     view: 'front',
     handShape: 'fist',
+    stillProps: createArrowShapes('M112 -270 L', [112, -330], 180).flatMap(addReflection),
     still: { ...PRESS_START, arms: pairLimbs(bendArm(95, 85)) },
     keyframes: createRepetition(
       PRESS_START,

@@ -1,5 +1,6 @@
 // Warm-up exercises.
 import { createArrowShapes } from '../props.mjs';
+import { addReflection } from '../shapes.mjs';
 import {
   ANKLE_HEIGHT,
   createPike,
@@ -9,13 +10,13 @@ import {
   HIGH_PLANK,
   LEG_REACH,
   PLANK_HAND_X,
+  SIDE_HANDS_ON_HIPS,
   STANDING,
 } from './basePoses.mjs';
 import { alternateSides, createCycle, createRepetition, mirrorPose, moveTo } from './keyframes.mjs';
 import {
   attachHand,
   bendArm,
-  bendBothArms,
   bendLeg,
   pairLimbs,
   plantFoot,
@@ -40,24 +41,16 @@ const KNEE_HUG = {
 
 const SIDE_BEND = {
   ...FRONT_FEET_APART,
-  hip: [6, -168.2],
-  lean: -19,
+  hip: [6, -169.3],
+  lean: -21,
   curl: -34,
   arms: [bendArm(192, 38, 8), HAND_ON_HIP],
 };
 
-const HANDS_BEHIND_HEAD = [attachHand('head', [0, -8], 232), attachHand('head', [4, -12], 232)];
-
-function createArmCircleKeyframes() {
-  const pointArms = (direction) => ({ ...STANDING, arms: bendBothArms(direction, 5) });
-  return [
-    moveTo(pointArms(90), 0.6, { easing: 'in' }),
-    moveTo(pointArms(630), 2.3, { easing: 'linear' }),
-    moveTo(pointArms(720), 0.6, { easing: 'out' }),
-    moveTo(pointArms(630), 0.6, { easing: 'in' }),
-    moveTo(pointArms(90), 2.3, { easing: 'linear' }),
-    moveTo(pointArms(0), 0.6, { easing: 'out' }),
-  ];
+// From the front, a hand that circles about the shoulder's axis rises and falls.
+function createArmCirclePose(phase) {
+  const arm = bendArm(89 + 15 * Math.sin(phase), 3 - 3 * Math.cos(phase), -6 * Math.cos(phase));
+  return { ...FRONT_FEET_APART, arms: pairLimbs(arm) };
 }
 
 // The pelvis tilts as it sways, which keeps both knees straight.
@@ -76,7 +69,7 @@ function createHipCirclePose(phase) {
   };
 }
 
-function createLegSwingKeyframes() {
+function createLegSwings() {
   const swingLeg = (leg, lean, armSwing) => ({
     ...STANDING,
     lean,
@@ -85,12 +78,17 @@ function createLegSwingKeyframes() {
     legs: [leg, plantFoot(0)],
   });
   const passing = swingLeg(bendLeg(16, 42, -18), 1, 0);
-  return [
-    moveTo(swingLeg(bendLeg(66, 6, 4), -5, 35), 0.45, { easing: 'out' }),
-    moveTo(passing, 0.45, { easing: 'in' }),
-    moveTo(swingLeg(bendLeg(-30, 20, 12), 9, -32), 0.4, { easing: 'out' }),
-    moveTo(passing, 0.4, { easing: 'in' }),
-  ];
+  const forwardSwing = swingLeg(bendLeg(66, 6, 4), -5, 35);
+  const backswing = swingLeg(bendLeg(-30, 20, 12), 9, -32);
+  return {
+    silhouette: { ...forwardSwing, legs: backswing.legs },
+    keyframes: [
+      moveTo(forwardSwing, 0.45, { easing: 'out' }),
+      moveTo(passing, 0.45, { easing: 'in' }),
+      moveTo(backswing, 0.4, { easing: 'out' }),
+      moveTo(passing, 0.4, { easing: 'in' }),
+    ],
+  };
 }
 
 function createInchworm() {
@@ -112,6 +110,7 @@ function createInchworm() {
   return {
     hasMat: true,
     still: handSteps[1],
+    stillProps: createArrowShapes('M226 -30 L', [276, -30], 90),
     keyframes: [
       moveTo(fold, 1.2),
       ...handSteps.map((pose) => moveTo(pose, 0.45)),
@@ -131,17 +130,22 @@ export const WARM_UP_EXERCISES = {
     ]),
   },
   'arm-circles': {
-    stillProps: [
-      ...createArrowShapes('M108 -305 C80 -375 -30 -392', [-86, -326], -40),
-      ...createArrowShapes('M-104 -280 Q-112 -200', [-46, -166], 62),
-    ],
-    still: { ...STANDING, arms: bendBothArms(95, 5) },
-    keyframes: createArmCircleKeyframes(),
+    view: 'front',
+    props: [
+      ...createArrowShapes('M134 -280 C142 -328 176 -326', [178, -266], 6),
+      ...createArrowShapes('M178 -248 C176 -188 142 -186', [134, -234], 196),
+    ].flatMap(addReflection),
+    still: createArmCirclePose(0),
+    keyframes: createCycle(1.2, createArmCirclePose),
   },
   'arm-swings': {
+    stillProps: [
+      ...createArrowShapes('M62 -150 Q116 -176', [128, -246], 172),
+      ...createArrowShapes('M-34 -118 Q-70 -122', [-94, -146], -134),
+    ],
     keyframes: alternateSides([
       moveTo(
-        { ...STANDING, hip: [0, -169], twist: -3, arms: [bendArm(-55, 8), bendArm(100, 14)] },
+        { ...STANDING, hip: [0, -170.4], twist: -3, arms: [bendArm(-55, 8), bendArm(100, 14)] },
         0.75,
       ),
     ]),
@@ -165,7 +169,7 @@ export const WARM_UP_EXERCISES = {
     still: createHipCirclePose(1),
     keyframes: createCycle(2.6, createHipCirclePose),
   },
-  'leg-swings': { keyframes: createLegSwingKeyframes() },
+  'leg-swings': createLegSwings(),
   'knee-hugs': {
     keyframes: alternateSides([
       moveTo(KNEE_HUG, 0.9, { holdSec: 0.6 }),
@@ -176,14 +180,14 @@ export const WARM_UP_EXERCISES = {
     view: 'front',
     keyframes: createRepetition(
       FRONT_STANDING,
-      { ...FRONT_STANDING, breath: 1, arms: pairLimbs(bendArm(166, 14)) },
+      { ...FRONT_STANDING, breath: 1, arms: pairLimbs(bendArm(172, 35, -14)) },
       { durationSec: 1.6, holdSec: 0.4 },
     ),
   },
   'good-mornings': {
     keyframes: createRepetition(
-      { ...STANDING, hip: [0, -170], arms: HANDS_BEHIND_HEAD },
-      { ...STANDING, hip: [-38, -163], lean: 72, curl: -6, nod: -6, arms: HANDS_BEHIND_HEAD },
+      { ...STANDING, hip: [0, -170], arms: SIDE_HANDS_ON_HIPS },
+      { ...STANDING, hip: [-38, -163], lean: 72, curl: -6, nod: -6, arms: SIDE_HANDS_ON_HIPS },
       { durationSec: 1.5, returnSec: 1.2 },
     ),
   },
