@@ -1,9 +1,15 @@
-// Queues the goal celebration once per date.
+// Queues the goal celebration once per date, and removes it when that date ends.
 import { readDocument, writeDocument } from '../storage/documentRepository';
 
 const CELEBRATED_DATE_DOCUMENT = 'goalCelebrationDate';
 
-export function createGoalCelebrationService({ database, runLogged, activity, celebrations }) {
+export function createGoalCelebrationService({
+  database,
+  runLogged,
+  lifecycle,
+  activity,
+  celebrations,
+}) {
   let celebratedDate = '';
 
   function celebrateMetGoal() {
@@ -20,6 +26,13 @@ export function createGoalCelebrationService({ database, runLogged, activity, ce
     );
   }
 
+  function removeExpiredCelebration() {
+    const celebration = celebrations.findCelebration('goal');
+    if (celebration && celebratedDate !== lifecycle.store.getState().today) {
+      celebrations.dismissCelebration(celebration);
+    }
+  }
+
   return {
     async load() {
       celebratedDate = (await readDocument(database, CELEBRATED_DATE_DOCUMENT)) ?? '';
@@ -27,7 +40,10 @@ export function createGoalCelebrationService({ database, runLogged, activity, ce
 
     start() {
       celebrateMetGoal();
-      return [activity.todayStore.subscribe(celebrateMetGoal)];
+      return [
+        activity.todayStore.subscribe(celebrateMetGoal),
+        lifecycle.subscribeToDate(removeExpiredCelebration),
+      ];
     },
   };
 }

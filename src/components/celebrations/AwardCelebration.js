@@ -67,7 +67,7 @@ function AwardSummary({ awards }) {
 }
 
 /** `awards` are newest first. */
-export default function AwardCelebration({ awards, onDismiss }) {
+export default function AwardCelebration({ celebration: { awards }, ...overlayProps }) {
   const locale = useLocale();
   const [award] = awards;
   const isSummary = awards.length > 1;
@@ -81,7 +81,7 @@ export default function AwardCelebration({ awards, onDismiss }) {
       emblem={<BadgeMedal badgeKey={award.badgeKey} size={184} hijriYear={award.hijriYear} />}
       overline={isSummary ? undefined : countText}
       title={isSummary ? countText : formatAwardTitle(award, locale)}
-      onDismiss={onDismiss}
+      {...overlayProps}
     >
       {isSummary ? <AwardSummary awards={awards} /> : <AwardDetails award={award} />}
     </CelebrationOverlay>

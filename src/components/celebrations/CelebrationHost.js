@@ -1,11 +1,17 @@
 // Shows the first queued celebration above the navigator.
+import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useVisibleCelebration } from '../../hooks/useCelebrations';
 
-export default function CelebrationHost() {
+/** Stays mounted while one celebration directly follows another. */
+function CelebrationSequence({ celebration }) {
   const { celebrations } = useServices();
-  const celebration = useVisibleCelebration();
-  if (!celebration) return null;
+  const [isAfterDismissal, setIsAfterDismissal] = useState(false);
+
+  function handleDismiss() {
+    setIsAfterDismissal(true);
+    celebrations.dismissCelebration(celebration);
+  }
 
   // Imports would evaluate these modules, and Lottie with them, at launch.
   const componentByType = {
@@ -15,6 +21,15 @@ export default function CelebrationHost() {
   };
   const Celebration = componentByType[celebration.type];
   return (
-    <Celebration {...celebration} onDismiss={() => celebrations.dismissCelebration(celebration)} />
+    <Celebration
+      celebration={celebration}
+      isAfterDismissal={isAfterDismissal}
+      onDismiss={handleDismiss}
+    />
   );
+}
+
+export default function CelebrationHost() {
+  const celebration = useVisibleCelebration();
+  return celebration ? <CelebrationSequence celebration={celebration} /> : null;
 }

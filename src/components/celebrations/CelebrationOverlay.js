@@ -8,6 +8,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import RadialGlow from '../badges/RadialGlow';
 import { AppText, Button, Screen, StarLattice } from '../common';
 import ConfettiBurst from './ConfettiBurst';
@@ -22,12 +23,14 @@ export default function CelebrationOverlay({
   emblem,
   overline,
   title,
+  isAfterDismissal,
   onDismiss,
   children,
 }) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const { cues } = useServices();
+  const guardProps = useDoubleTapGuard(isAfterDismissal);
   const scale = useSharedValue(0.5);
   const emblemStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -48,7 +51,12 @@ export default function CelebrationOverlay({
         header={<StarLattice color={color} size={380} />}
         contentStyle={styles.content}
         footer={
-          <Button label={t('common.continue')} onPress={onDismiss} testID="celebration-dismiss" />
+          <Button
+            label={t('common.continue')}
+            onPress={onDismiss}
+            testID="celebration-dismiss"
+            {...guardProps}
+          />
         }
       >
         <View style={styles.emblem}>

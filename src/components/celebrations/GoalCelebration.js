@@ -7,7 +7,7 @@ import ProgressRing from '../charts/ProgressRing';
 import { AppText, Chip, Icon } from '../common';
 import CelebrationOverlay from './CelebrationOverlay';
 
-export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
+export default function GoalCelebration({ celebration: { stepGoal, streak }, ...overlayProps }) {
   const styles = useStyles(createStyles);
   const { t } = useLocale();
 
@@ -16,7 +16,6 @@ export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
       color="accent"
       animationName="goal"
       title={t('today.celebration.title')}
-      onDismiss={onDismiss}
       emblem={
         <View style={styles.disc}>
           <ProgressRing size={184} strokeWidth={16} progress={1} color="accent">
@@ -24,6 +23,7 @@ export default function GoalCelebration({ stepGoal, streak, onDismiss }) {
           </ProgressRing>
         </View>
       }
+      {...overlayProps}
     >
       <AppText variant="heading" color="accent">
         {t('common.steps', { count: stepGoal })}

@@ -6,7 +6,7 @@ import LevelEmblem from '../badges/LevelEmblem';
 import { AppText, Chip } from '../common';
 import CelebrationOverlay from './CelebrationOverlay';
 
-export default function LevelCelebration({ level, onDismiss }) {
+export default function LevelCelebration({ celebration: { level }, ...overlayProps }) {
   const { t } = useLocale();
 
   return (
@@ -17,7 +17,7 @@ export default function LevelCelebration({ level, onDismiss }) {
       emblem={<LevelEmblem level={level} size={184} />}
       overline={t('badges.levelUp.overline')}
       title={t('badges.levelUp.title', { level })}
-      onDismiss={onDismiss}
+      {...overlayProps}
     >
       <AppText color="onSurfaceVariant" align="center">
         {t('badges.levelUp.message', { steps: getLevelThreshold(level) })}

@@ -45,3 +45,13 @@ test('calls onShow only when the app returns to the foreground', async () => {
 
   expect(onShow).toHaveBeenCalledTimes(1);
 });
+
+test('removes the goal celebration when its date ends', async () => {
+  const { services, controls } = await startServices();
+  controls.emitSteps(8000);
+  expect(getVisibleCelebration(services.celebrations)).toMatchObject({ type: 'goal' });
+
+  controls.setTime('2027-01-14T00:00:00');
+
+  expect(getVisibleCelebration(services.celebrations)).toBeUndefined();
+});

@@ -60,6 +60,16 @@ describe('content', () => {
     expect(screen.getByText('You reached today’s goal!')).toBeVisible();
   });
 
+  test('a double tap dismisses only the first of two celebrations', async () => {
+    const { controls } = await renderApp();
+    await performAction(() => controls.emitSteps(50000));
+
+    await pressTestId('celebration-dismiss');
+    await pressTestId('celebration-dismiss');
+
+    expect(screen.getByText('Level up')).toBeVisible();
+  });
+
   test('does not celebrate the goal again after a relaunch', async () => {
     const device = await renderApp({ stepSamples: createSamplesByDate({ '2027-01-13': 8000 }) });
 
