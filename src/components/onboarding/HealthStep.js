@@ -19,7 +19,7 @@ export default function HealthStep({ header, onNext }) {
 
   if (wasRefused && isLocked) {
     return (
-      <OnboardingStep header={header} onContinue={onNext}>
+      <OnboardingStep header={header} buttonVariant="secondary" onContinue={onNext}>
         <HealthAccessCard />
       </OnboardingStep>
     );

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { AppText, Button, Screen } from '../common';
 
 export default function OnboardingStep({
@@ -9,12 +10,15 @@ export default function OnboardingStep({
   hero,
   title,
   message,
+  buttonVariant,
   isDisabled,
   isLoading,
   onContinue,
   children,
 }) {
   const { t } = useLocale();
+  // Every step but the first has a header, and appears after a tap at its button's position.
+  const guardProps = useDoubleTapGuard(Boolean(header));
   const align = hero ? 'center' : 'start';
 
   return (
@@ -24,10 +28,12 @@ export default function OnboardingStep({
       footer={
         <Button
           label={t('common.continue')}
+          variant={buttonVariant}
           isDisabled={isDisabled}
           isLoading={isLoading}
           onPress={onContinue}
           testID="onboarding-continue"
+          {...guardProps}
         />
       }
     >

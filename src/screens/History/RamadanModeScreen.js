@@ -18,6 +18,7 @@ import RamadanHeading from '../../components/ramadan/RamadanHeading';
 import RamadanPlanRow from '../../components/ramadan/RamadanPlanRow';
 import RamadanRemindersCard from '../../components/ramadan/RamadanRemindersCard';
 import { useLocale } from '../../context/LocaleContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useRamadan } from '../../hooks/useRamadan';
 import { useRamadanForm } from '../../hooks/useRamadanForm';
 import { useSettings } from '../../hooks/useSettings';
@@ -30,29 +31,31 @@ export default function RamadanModeScreen() {
   const { ramadan, openPeriod } = useRamadan();
   const { values, changeValues, ...form } = useRamadanForm(openPeriod);
   const [isConfirmingDisable, setIsConfirmingDisable] = useState(false);
+  const isSaved = Boolean(openPeriod) && !form.isDirty;
+  const guardProps = useDoubleTapGuard(isSaved);
 
   function handleDisable() {
     setIsConfirmingDisable(false);
     form.disableMode();
   }
 
-  const footer =
-    openPeriod && !form.isDirty ? (
-      <Button
-        variant="secondary"
-        label={t('ramadan.turnOff')}
-        isLoading={form.isSaving}
-        onPress={() => setIsConfirmingDisable(true)}
-        testID="ramadan-disable"
-      />
-    ) : (
-      <Button
-        label={t(openPeriod ? 'common.save' : 'ramadan.turnOn')}
-        isLoading={form.isSaving}
-        onPress={form.submitForm}
-        testID="ramadan-save"
-      />
-    );
+  const footer = isSaved ? (
+    <Button
+      variant="secondary"
+      label={t('ramadan.turnOff')}
+      isLoading={form.isSaving}
+      onPress={() => setIsConfirmingDisable(true)}
+      testID="ramadan-disable"
+      {...guardProps}
+    />
+  ) : (
+    <Button
+      label={t(openPeriod ? 'common.save' : 'ramadan.turnOn')}
+      isLoading={form.isSaving}
+      onPress={form.submitForm}
+      testID="ramadan-save"
+    />
+  );
 
   return (
     <Screen header={<StackHeader title={t('ramadan.title')} />} footer={footer}>

@@ -135,6 +135,15 @@ describe('Ramadan mode', () => {
     expect(within(screen.getByTestId('ramadan-calendar')).getByText('Day 3 of 29')).toBeVisible();
   });
 
+  test('a double tap on the save button does not offer to turn the mode off', async () => {
+    await renderApp(RAMADAN_SCENARIO);
+    await submitGoal('5000');
+
+    await pressTestId('ramadan-disable');
+
+    expect(screen.queryByText('Turn off Ramadan mode?')).toBeNull();
+  });
+
   test('a goal below 1,000 shows an error and stores nothing', async () => {
     const { services } = await renderApp(RAMADAN_SCENARIO);
 

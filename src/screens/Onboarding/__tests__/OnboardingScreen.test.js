@@ -4,6 +4,7 @@ import {
   advanceToGoalStep,
   advanceToHealthStep,
   answerPermissionSteps,
+  pressContinue,
 } from '../../../../test/onboardingSteps';
 import {
   advanceClock,
@@ -46,8 +47,8 @@ test('keeps the answers when the language changes', async () => {
   await pressControl('Back');
   await pressControl('Back');
   await pressControl('العربية', 'radio');
-  await pressControl('متابعة');
-  await pressControl('متابعة');
+  await pressContinue();
+  await pressContinue();
 
   expect(screen.getByText('اختاري هدفك اليومي')).toBeVisible();
   expect(screen.getByDisplayValue('7500')).toBeVisible();
@@ -91,7 +92,7 @@ test('requests one permission per step', async () => {
   const { controls } = await renderApp(FIRST_LAUNCH);
   await advanceToHealthStep();
 
-  await pressControl('Continue');
+  await pressContinue();
 
   expect(controls.getState().permissions).toMatchObject({
     health: 'granted',
@@ -100,10 +101,19 @@ test('requests one permission per step', async () => {
   });
 });
 
+test('a double tap on the goal step requests no permission', async () => {
+  const { controls } = await renderApp(FIRST_LAUNCH);
+  await advanceToHealthStep();
+
+  await pressControl('Continue');
+
+  expect(controls.getState().permissions.health).toBe('notRequested');
+});
+
 test('stays on the current step when a health request settles after Back', async () => {
   await renderApp({ ...FIRST_LAUNCH, healthStoreMode: 'slow' });
   await advanceToHealthStep();
-  await pressControl('Continue');
+  await pressContinue();
   await pressControl('Back');
 
   await advanceClock(6000);
@@ -115,7 +125,7 @@ test('shows the explainer with a settings button when health access is refused',
   await renderApp({ ...FIRST_LAUNCH, promptAnswer: 'denied' });
   await advanceToHealthStep();
 
-  await pressControl('Continue');
+  await pressContinue();
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
@@ -124,7 +134,7 @@ test('reaches a locked Today when every permission is refused', async () => {
   await renderApp({ ...FIRST_LAUNCH, promptAnswer: 'denied' });
   await advanceToHealthStep();
 
-  await pressControl('Continue');
+  await pressContinue();
   await answerPermissionSteps();
 
   expect(screen.getByTestId('today-locked')).toBeVisible();
