@@ -28,3 +28,16 @@ test('rest days survive a reload', async ({ page, preview }) => {
 
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
 });
+
+test('a calendar day is at least 44 points wide on a 320-point screen', async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.openScenario({ settings: {} });
+  await openHistory(page);
+
+  const box = await page.getByTestId('history-calendar').getByRole('button').first().boundingBox();
+
+  expect(box.width).toBeGreaterThanOrEqual(44);
+});

@@ -1,10 +1,11 @@
-// Celebrates the day's step goal.
+// Celebrates the day's step goal, with the streak and this week's days.
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
+import WeekStrip from '../activity/WeekStrip';
 import ProgressRing from '../charts/ProgressRing';
-import { AppText, Chip, Icon } from '../common';
+import { AppText, Card, CardHeader, Icon } from '../common';
 import CelebrationOverlay from './CelebrationOverlay';
 
 export default function GoalCelebration({ celebration: { stepGoal, streak }, ...overlayProps }) {
@@ -28,7 +29,10 @@ export default function GoalCelebration({ celebration: { stepGoal, streak }, ...
       <AppText variant="heading" color="accent">
         {t('common.steps', { count: stepGoal })}
       </AppText>
-      <Chip icon="flame" color="orange" label={t('today.streak', { count: streak })} />
+      <Card style={styles.streak}>
+        <CardHeader icon="flame" iconColor="orange" title={t('today.streak', { count: streak })} />
+        <WeekStrip />
+      </Card>
     </CelebrationOverlay>
   );
 }
@@ -36,4 +40,5 @@ export default function GoalCelebration({ celebration: { stepGoal, streak }, ...
 const createStyles = (colors) =>
   StyleSheet.create({
     disc: { padding: spacing.xs, borderRadius: radii.round, backgroundColor: colors.surface },
+    streak: { alignSelf: 'stretch', marginTop: spacing.md },
   });

@@ -3,23 +3,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday } from '../../domain/dates';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import BarChart from '../charts/BarChart';
 import { AppText, Divider, ListRow } from '../common';
-
-function formatAxisLabel(locale, period, date, index) {
-  if (period === 'week') return locale.formatWeekday(getWeekday(date), 'abbreviated');
-  if (period === 'month') return index % 7 === 0 && locale.formatDigits(index + 1);
-  return index % 3 === 1 && locale.formatMonth(date, 'abbreviated');
-}
 
 export default function PeriodChart({ period, report, stepGoal, onOpenMonth }) {
   const locale = useLocale();
   const { t, formatMonthYear, formatNumber } = locale;
   const navigation = useNavigation();
+  const weekdayWidth = useIsNarrowScreen() ? 'narrow' : 'abbreviated';
   const [selectedIndex, setSelectedIndex] = useState(null);
   const { bestDay, totalSteps } = report.statistics;
   const formatSteps = (steps) => t('common.steps', { count: Math.round(steps) });
   const openDay = (date) => navigation.navigate('DayDetail', { date });
+
+  function formatAxisLabel(date, index) {
+    if (period === 'week') return locale.formatWeekday(getWeekday(date), weekdayWidth);
+    if (period === 'month') return index % 7 === 0 && locale.formatDigits(index + 1);
+    return index % 3 === 1 && locale.formatMonth(date, 'abbreviated');
+  }
 
   function getBucketRowProps({ range: { startDate }, statistics }) {
     const value = formatSteps(statistics.totalSteps);
@@ -48,7 +50,7 @@ export default function PeriodChart({ period, report, stepGoal, onOpenMonth }) {
     return {
       value: averageSteps,
       label: t('common.labelledValue', { label: title, value }),
-      axisLabel: formatAxisLabel(locale, period, bucket.range.startDate, index),
+      axisLabel: formatAxisLabel(bucket.range.startDate, index),
       isDimmed: period === 'year' ? averageSteps < stepGoal : goalDayCount === 0,
     };
   });

@@ -13,7 +13,7 @@ const CHANGE_ICONS = { '-1': 'arrow-down', 0: 'remove', 1: 'arrow-up' };
 
 function Figure({ label, value, testID }) {
   return (
-    <View accessible>
+    <View accessible style={styles.figure}>
       <AppText variant="caption" color="onSurfaceVariant">
         {label}
       </AppText>
@@ -46,8 +46,8 @@ export default function PeriodOverview({ period, date, onOpenMonth }) {
 
   return (
     <>
-      <Card latticeColor="accent">
-        <Row isWrapping style={styles.figures}>
+      <Card>
+        <Row isWrapping>
           <Figure
             label={t('history.totalSteps')}
             value={statistics.totalSteps}
@@ -81,6 +81,6 @@ export default function PeriodOverview({ period, date, onOpenMonth }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { justifyContent: 'space-between' },
+  figure: { flexGrow: 1, minWidth: '45%' },
   change: { alignSelf: 'flex-start' },
 });

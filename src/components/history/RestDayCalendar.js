@@ -7,7 +7,8 @@ import { useStyles } from '../../context/ThemeContext';
 import { addDaysToDate, getEarlierDate, getMonthRange, isDateInRange } from '../../domain/dates';
 import { getEditableRestRange } from '../../domain/history/restDays';
 import { useToday } from '../../hooks/useClock';
-import { AppText, Card, MonthGrid, PeriodStepper, Touchable } from '../common';
+import CalendarCard from '../activity/CalendarCard';
+import { AppText, MonthGrid, PeriodStepper, Touchable } from '../common';
 
 export default function RestDayCalendar({ restDates, onToggleDate }) {
   const styles = useStyles(createStyles);
@@ -46,7 +47,7 @@ export default function RestDayCalendar({ restDates, onToggleDate }) {
   }
 
   return (
-    <Card>
+    <CalendarCard>
       <PeriodStepper
         title={locale.formatMonthYear(range.startDate)}
         previousLabel={locale.t('history.month.previous')}
@@ -55,7 +56,7 @@ export default function RestDayCalendar({ restDates, onToggleDate }) {
         onNext={range.endDate < editableRange.endDate ? showNextMonth : undefined}
       />
       <MonthGrid range={range} renderDay={renderDay} />
-    </Card>
+    </CalendarCard>
   );
 }
 

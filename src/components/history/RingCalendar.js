@@ -1,16 +1,13 @@
 // A month of small rings. Each day opens Day Detail.
 import { StyleSheet, View } from 'react-native';
-import { addOpacity, radii, sizes } from '../../constants/theme';
+import { radii, sizes } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useDaySummary } from '../../hooks/useActivity';
 import { useToday } from '../../hooks/useClock';
 import DayButton from '../activity/DayButton';
-import MiniRing from '../charts/MiniRing';
+import DayRing from '../activity/DayRing';
 import { AppText, Icon, MonthGrid } from '../common';
-
-const RING_SIZE = 34;
-const RING_STROKE_WIDTH = 3;
 
 function getDayColor({ goalMet, isRestDay }) {
   if (goalMet) return 'onSurface';
@@ -26,14 +23,7 @@ function RingDay({ date, dayNumber }) {
 
   return (
     <DayButton day={day} style={styles.day}>
-      <MiniRing
-        size={RING_SIZE}
-        strokeWidth={date > today ? 1 : RING_STROKE_WIDTH}
-        progress={day.goalMet ? 1 : day.steps / day.stepGoal}
-      >
-        {day.goalMet && (
-          <View style={[styles.goalFill, { backgroundColor: addOpacity(colors.accent, 0.2) }]} />
-        )}
+      <DayRing day={day} strokeWidth={date > today ? 1 : 3}>
         <View style={[styles.center, date === today && { backgroundColor: colors.onSurface }]}>
           {day.isRestDay && !day.goalMet ? (
             <Icon name="cafe" size={14} color={contentColor} />
@@ -43,7 +33,7 @@ function RingDay({ date, dayNumber }) {
             </AppText>
           )}
         </View>
-      </MiniRing>
+      </DayRing>
     </DayButton>
   );
 }
@@ -59,7 +49,6 @@ export default function RingCalendar({ range }) {
 
 const styles = StyleSheet.create({
   day: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.touchTarget },
-  goalFill: { position: 'absolute', inset: 0, borderRadius: radii.round },
   center: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,7 +7,8 @@ import { isRamadanSeason } from '../../domain/ramadan/ramadanCalendar';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useRamadan } from '../../hooks/useRamadan';
-import { AppText, Button, Card, Divider, Row } from '../common';
+import CalendarCard from '../activity/CalendarCard';
+import { AppText, Button, Divider, Row } from '../common';
 import RingCalendar from '../history/RingCalendar';
 import RamadanBanner from './RamadanBanner';
 import RamadanHeading from './RamadanHeading';
@@ -52,12 +53,12 @@ export default function TodayRamadanCard() {
     return !isOfferDismissed && <RamadanOffer ramadan={ramadan} onAccept={openRamadanMode} />;
   }
   return (
-    <Card latticeColor="amber" testID="ramadan-calendar">
+    <CalendarCard latticeColor="amber" testID="ramadan-calendar">
       <RamadanHeading ramadan={ramadan} onPress={openRamadanMode} testID="ramadan-edit" />
       {today >= ramadan.startDate && <RingCalendar range={ramadan} />}
       <Divider />
       <RamadanPlanRow />
-    </Card>
+    </CalendarCard>
   );
 }
 

@@ -29,7 +29,7 @@ export default function StoryLinks({ date }) {
   const navigation = useNavigation();
 
   return (
-    <Row isWrapping>
+    <Row style={styles.links}>
       {LINKS.map(({ period, routeName, icon, hue, testID }) => (
         <Touchable
           key={period}
@@ -45,7 +45,9 @@ export default function StoryLinks({ date }) {
             style={styles.tile}
           >
             <Icon name={icon} color="accent" />
-            <AppText weight="bold">{t(`stories.${period}.title`)}</AppText>
+            <AppText weight="bold" style={styles.label}>
+              {t(`stories.${period}.title`)}
+            </AppText>
           </StoryBackground>
         </Touchable>
       ))}
@@ -54,14 +56,17 @@ export default function StoryLinks({ date }) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, minWidth: '45%' },
+  links: { alignItems: 'stretch' },
+  link: { flex: 1 },
+  label: { flexShrink: 1 },
   tile: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.button,
     overflow: 'hidden',
   },

@@ -1,46 +1,21 @@
 // The current streak and the seven days of this week.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { getWeekday, getWeekRange, listDates } from '../../domain/dates';
-import { useDaySummary, useProgress } from '../../hooks/useActivity';
-import { useToday } from '../../hooks/useClock';
-import DayButton from '../activity/DayButton';
-import MiniRing from '../charts/MiniRing';
-import { AppText, Card, CardHeader, Divider, Icon, Touchable } from '../common';
+import { useProgress } from '../../hooks/useActivity';
+import CalendarCard from '../activity/CalendarCard';
+import WeekStrip from '../activity/WeekStrip';
+import { AppText, CardHeader, Divider, Icon, Touchable } from '../common';
 import StreakStatus from './StreakStatus';
-
-function WeekStripDay({ date, isToday }) {
-  const { formatWeekday } = useLocale();
-  const day = useDaySummary(date);
-
-  return (
-    <DayButton day={day} style={styles.day}>
-      <MiniRing size={34} progress={day.goalMet ? 1 : day.steps / day.stepGoal}>
-        {day.goalMet && <Icon name="checkmark" size={16} color="accent" />}
-        {!day.goalMet && day.isRestDay && <Icon name="cafe" size={14} color="cyan" />}
-      </MiniRing>
-      <AppText
-        variant="label"
-        weight={isToday ? 'bold' : 'regular'}
-        color={isToday ? 'onSurface' : 'onSurfaceVariant'}
-        isFixedSize
-      >
-        {formatWeekday(getWeekday(date), 'abbreviated')}
-      </AppText>
-    </DayButton>
-  );
-}
 
 export default function StreakCard() {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const today = useToday();
   const streak = useProgress((progress) => progress.currentStreak);
 
   return (
-    <Card>
+    <CalendarCard>
       <CardHeader
         icon="flame"
         iconColor={streak > 0 ? 'orange' : 'onSurfaceVariant'}
@@ -59,14 +34,10 @@ export default function StreakCard() {
           <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
         </Touchable>
       </CardHeader>
-      <View style={styles.week}>
-        {listDates(getWeekRange(today)).map((date) => (
-          <WeekStripDay key={date} date={date} isToday={date === today} />
-        ))}
-      </View>
+      <WeekStrip isPressable />
       <Divider />
       <StreakStatus />
-    </Card>
+    </CalendarCard>
   );
 }
 
@@ -78,6 +49,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
   },
-  week: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-  day: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -1,8 +1,8 @@
 // Steps by week, month or year, and the ways to the stories, past walks and rest days.
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import ActivityGate from '../../components/activity/ActivityGate';
+import CalendarCard from '../../components/activity/CalendarCard';
 import {
-  Card,
   CardHeader,
   PeriodStepper,
   Screen,
@@ -31,6 +31,8 @@ export default function HistoryScreen() {
   const [period, setPeriod] = useState('week');
   // null follows today, also across midnight.
   const [selectedDate, setSelectedDate] = useState(null);
+  // The calendar and the links start below the screen, so they wait for a background render.
+  const isFirstRender = useDeferredValue(false, true);
 
   const range = getPeriodRange(period, selectedDate ?? today);
   const lastDate = getEarlierDate(range.endDate, today);
@@ -73,14 +75,14 @@ export default function HistoryScreen() {
           date={lastDate}
           onOpenMonth={(date) => showPeriod('month', date)}
         />
-        {period !== 'year' && (
-          <Card testID="history-calendar">
+        {period !== 'year' && !isFirstRender && (
+          <CalendarCard testID="history-calendar">
             <CardHeader icon="calendar" title={locale.formatMonthYear(lastDate)} />
             <RingCalendar range={getMonthRange(lastDate)} />
-          </Card>
+          </CalendarCard>
         )}
       </ActivityGate>
-      <HistoryLinks />
+      {!isFirstRender && <HistoryLinks />}
     </Screen>
   );
 }
