@@ -3,29 +3,19 @@ import { memo } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useDaySummary } from '../../hooks/useActivity';
 import { StatRow } from '../common';
+import { createDistanceStat, createEnergyStat } from './activityStats';
 
 const MISSING_VALUE = '–';
 
 const TotalsRow = memo(function TotalsRow(day) {
-  const { t, distanceUnit, formatDistanceValue, formatNumber } = useLocale();
-  const labelEstimate = (label, isEstimated) =>
-    isEstimated ? t('common.estimated', { label }) : label;
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
 
   return (
     <StatRow
       stats={[
-        {
-          icon: 'navigate',
-          color: 'blue',
-          value: formatDistanceValue(day.distanceM),
-          label: labelEstimate(distanceUnit, day.isDistanceEstimated),
-        },
-        {
-          icon: 'flame',
-          color: 'orange',
-          value: formatNumber(day.activeKcal),
-          label: labelEstimate(t('common.kcalUnit'), day.isActiveKcalEstimated),
-        },
+        createDistanceStat(locale, day),
+        createEnergyStat(locale, day),
         {
           icon: 'trending-up',
           color: 'purple',

@@ -1,33 +1,21 @@
 // Goal days, distance, calories and measured walking time of a period. Estimates are labelled.
 import { useLocale } from '../../context/LocaleContext';
+import {
+  createDistanceStat,
+  createEnergyStat,
+  createWalkingTimeStat,
+} from '../activity/activityStats';
 import { AppText, Card, CardHeader, Divider, ProgressBar, StatRow } from '../common';
 
 export default function PeriodTotalsCard({ statistics }) {
-  const { t, distanceUnit, formatDistanceValue, formatNumber } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { dayCount, goalDayCount, unmeasuredDayCount } = statistics;
   const hasMinutes = statistics.walkingMinutes > 0;
-  const formatUnit = (label, isEstimated) =>
-    isEstimated ? t('common.estimated', { label }) : label;
-
   const stats = [
-    {
-      icon: 'navigate',
-      color: 'blue',
-      value: formatDistanceValue(statistics.distanceM),
-      label: formatUnit(distanceUnit, statistics.isDistanceEstimated),
-    },
-    {
-      icon: 'flame',
-      color: 'orange',
-      value: formatNumber(statistics.activeKcal),
-      label: formatUnit(t('common.kcalUnit'), statistics.isActiveKcalEstimated),
-    },
-    hasMinutes && {
-      icon: 'time',
-      color: 'minutes',
-      value: formatNumber(statistics.walkingMinutes),
-      label: t('history.walkingMinutes'),
-    },
+    createDistanceStat(locale, statistics),
+    createEnergyStat(locale, statistics),
+    hasMinutes && createWalkingTimeStat(locale, statistics),
   ];
 
   return (

@@ -2,39 +2,30 @@
 import { useLocale } from '../../context/LocaleContext';
 import { estimateStrideM, estimateWalkingKcal } from '../../domain/daySummary';
 import { useSettings } from '../../hooks/useSettings';
+import {
+  createDistanceStat,
+  createEnergyStat,
+  createWalkingTimeStat,
+} from '../activity/activityStats';
 import { AppText, Card, StatRow } from '../common';
 
 const MODERATE_STEPS_PER_MINUTE = 100;
 
 export default function GoalEstimateCard({ stepGoal }) {
-  const { t, distanceUnit, formatDistanceValue, formatNumber } = useLocale();
+  const locale = useLocale();
   const distanceM = stepGoal * estimateStrideM(useSettings().heightCm);
+  const walkingMinutes = Math.round(stepGoal / MODERATE_STEPS_PER_MINUTE);
 
   return (
     <Card testID="goal-estimate">
       <AppText variant="caption" color="onSurfaceVariant" align="center">
-        {t('onboarding.goal.estimate')}
+        {locale.t('onboarding.goal.estimate')}
       </AppText>
       <StatRow
         stats={[
-          {
-            icon: 'navigate',
-            color: 'blue',
-            value: formatDistanceValue(distanceM),
-            label: distanceUnit,
-          },
-          {
-            icon: 'flame',
-            color: 'orange',
-            value: formatNumber(estimateWalkingKcal(distanceM)),
-            label: t('common.kcalUnit'),
-          },
-          {
-            icon: 'time',
-            color: 'minutes',
-            value: formatNumber(stepGoal / MODERATE_STEPS_PER_MINUTE),
-            label: t('history.walkingMinutes'),
-          },
+          createDistanceStat(locale, { distanceM }),
+          createEnergyStat(locale, { activeKcal: estimateWalkingKcal(distanceM) }),
+          createWalkingTimeStat(locale, { walkingMinutes }),
         ]}
       />
     </Card>
