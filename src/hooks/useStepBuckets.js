@@ -43,8 +43,10 @@ export function useYesterdayComparison() {
   const time = useCurrentMinute();
   const { steps } = useDaySummary(today);
   const hasStepSource = useActivityHistory((history) => history.hasStepSource);
+  const storedSteps = useStoredSteps(yesterday);
+  const isPedometerOnly = useDaySummary(yesterday).steps > 0 && storedSteps === 0;
   const { data: minuteBuckets } = useQuery({
-    queryKey: ['minuteSteps', yesterday, useStoredSteps(yesterday)],
+    queryKey: ['minuteSteps', yesterday, storedSteps],
     queryFn: () => healthStore.readStepBuckets(yesterday, 'minute'),
     enabled: hasStepSource,
     staleTime: Infinity,
@@ -54,5 +56,6 @@ export function useYesterdayComparison() {
     if (!minuteBuckets || isWholeDayRecord(minuteBuckets)) return null;
     return sumStepsUntilClockTime(minuteBuckets, time);
   }, [minuteBuckets, time]);
-  return yesterdaySteps === null ? null : compareWithYesterday(steps, yesterdaySteps);
+  if (yesterdaySteps === null || isPedometerOnly) return null;
+  return compareWithYesterday(steps, yesterdaySteps);
 }

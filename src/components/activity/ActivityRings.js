@@ -17,7 +17,7 @@ function getCounterFontSize(steps) {
 /** Test IDs are `<testIDPrefix>-rings`, `-steps` and `-walking-minutes`. */
 export default function ActivityRings({ date, onPress, testIDPrefix }) {
   const { t, formatNumber } = useLocale();
-  const { minutesGoal } = useSettings();
+  const { minutesGoal, numberingSystem } = useSettings();
   const { steps, stepGoal, walkingMinutes, isWalkingMinutesEstimated } = useDaySummary(date);
 
   const minutes = t('today.minutesProgress', {
@@ -45,7 +45,10 @@ export default function ActivityRings({ date, onPress, testIDPrefix }) {
             variant="counter"
             isFixedSize
             testID={`${testIDPrefix}-steps`}
-            style={{ fontSize: getCounterFontSize(steps) }}
+            style={[
+              { fontSize: getCounterFontSize(steps) },
+              numberingSystem === 'arab' && styles.proportionalDigits,
+            ]}
           >
             {formatNumber(steps)}
           </AppText>
@@ -69,4 +72,6 @@ export default function ActivityRings({ date, onPress, testIDPrefix }) {
 
 const styles = StyleSheet.create({
   rings: { alignSelf: 'center' },
+  // Tabular Arabic-Indic zeros are so far apart that they read as separate numbers.
+  proportionalDigits: { fontVariant: ['proportional-nums'] },
 });

@@ -6,10 +6,23 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useActivityStatus } from '../../hooks/useActivity';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import MiniRing from '../charts/MiniRing';
 import { AppText, Button, Card, Icon, InstructionList } from '../common';
 
 const INSTRUCTION_NUMBERS = [1, 2, 3];
+
+function LockedRings() {
+  const scale = useIsNarrowScreen() ? 0.55 : 1;
+
+  return (
+    <MiniRing size={152 * scale} strokeWidth={12 * scale} progress={0}>
+      <MiniRing size={118 * scale} strokeWidth={9 * scale} progress={0}>
+        <Icon name="lock-closed" size={36 * scale} color="accent" />
+      </MiniRing>
+    </MiniRing>
+  );
+}
 
 export default function HealthAccessCard({ testID }) {
   const { t } = useLocale();
@@ -29,11 +42,7 @@ export default function HealthAccessCard({ testID }) {
   return (
     <Card latticeColor="accent" testID={testID}>
       <View style={styles.explanation}>
-        <MiniRing size={152} strokeWidth={12} progress={0}>
-          <MiniRing size={118} strokeWidth={9} progress={0}>
-            <Icon name="lock-closed" size={36} color="accent" />
-          </MiniRing>
-        </MiniRing>
+        <LockedRings />
         <AppText variant="heading" role="heading" align="center">
           {t(`healthAccess.${accessState}.title`, { storeName })}
         </AppText>

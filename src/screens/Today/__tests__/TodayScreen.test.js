@@ -25,6 +25,17 @@ describe('content', () => {
     expect(screen.getByText(/12%. more than yesterday at this time/)).toBeVisible();
   });
 
+  test('hides the difference when only the pedometer counted yesterday', async () => {
+    const { controls } = await renderApp({
+      stepSamples: createSamplesByDate({ '2027-01-05': 900 }),
+    });
+    await performAction(() => controls.emitSteps(3000));
+
+    await performAction(() => controls.setTime('2027-01-14T20:00:00'));
+
+    expect(screen.queryByText(/yesterday at this time/)).toBeNull();
+  });
+
   test('labels a distance that is estimated from steps', async () => {
     await renderApp({ stepSamples: TODAY_SAMPLES });
 
