@@ -7,11 +7,16 @@ import { getBadgeTitle, listBadgesOfKind } from '../../domain/badges/definitions
 import { Card, CardHeader, Touchable } from '../common';
 import BadgeMedal from './BadgeMedal';
 
+const MAX_COLUMN_COUNT = 4;
+
 export default function BadgeSeries({ badge, awards, onSelect }) {
   const styles = useStyles(createStyles);
   const { t, language } = useLocale();
   const series = listBadgesOfKind(badge.kind);
   if (series.length === 1) return null;
+  const columnCount =
+    series.length > MAX_COLUMN_COUNT ? Math.ceil(series.length / 2) : series.length;
+  const cellStyle = { width: `${Math.floor(100 / columnCount)}%` };
 
   return (
     <Card>
@@ -24,11 +29,11 @@ export default function BadgeSeries({ badge, awards, onSelect }) {
             label={getBadgeTitle(key, language)}
             aria-selected={key === badge.key}
             onPress={() => onSelect(key)}
-            style={[styles.medal, key === badge.key && styles.selected]}
+            style={[styles.medal, cellStyle, key === badge.key && styles.selected]}
           >
             <BadgeMedal
               badgeKey={key}
-              size={series.length > 4 ? 46 : 64}
+              size={60}
               isLocked={!awards.some(({ badgeKey }) => badgeKey === key)}
             />
           </Touchable>
@@ -40,7 +45,7 @@ export default function BadgeSeries({ badge, awards, onSelect }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    medals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
-    medal: { padding: spacing.xs, borderRadius: radii.tile },
+    medals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+    medal: { alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.tile },
     selected: { backgroundColor: addOpacity(colors.accent, 0.2) },
   });

@@ -3,6 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import ActivityGate from '../../components/activity/ActivityGate';
 import ChallengeResultRow from '../../components/challenges/ChallengeResultRow';
+import ChallengeSkeleton from '../../components/challenges/ChallengeSkeleton';
 import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCard';
 import {
   CardList,
@@ -11,18 +12,18 @@ import {
   QueryContent,
   Screen,
   SectionHeader,
-  SkeletonBlock,
   StackHeader,
 } from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useActivityState } from '../../hooks/useActivity';
 import { useChallengesQuery } from '../../hooks/useChallenges';
 import { useToday } from '../../hooks/useClock';
 
 const CARDS_SKELETON = (
   <>
-    <SkeletonBlock height={230} radius="card" />
-    <SkeletonBlock height={230} radius="card" />
+    <ChallengeSkeleton />
+    <ChallengeSkeleton />
   </>
 );
 
@@ -30,6 +31,7 @@ export default function ChallengesScreen() {
   const { t } = useLocale();
   const today = useToday();
   const challengesQuery = useChallengesQuery();
+  const hasSteps = useActivityState() === 'ready';
 
   function renderChallenges(challenges) {
     const results = challenges.filter(
@@ -37,6 +39,8 @@ export default function ChallengesScreen() {
     );
     const wonCount = results.filter(({ state }) => state === 'won').length;
     const summary = t('challenges.results.summary', { wonCount, totalCount: results.length });
+    // Results derive from steps, so without steps an empty list does not mean that there are none.
+    const hasResultsSection = hasSteps || results.length > 0;
 
     const header = (
       <View style={styles.stack}>
@@ -51,7 +55,9 @@ export default function ChallengesScreen() {
           <CurrentChallengeCard period="week" targetTestID="weekly-target" />
           <CurrentChallengeCard period="month" targetTestID="monthly-target" />
         </ActivityGate>
-        <SectionHeader title={t('challenges.results.title')} detail={wonCount > 0 && summary} />
+        {hasResultsSection && (
+          <SectionHeader title={t('challenges.results.title')} detail={wonCount > 0 && summary} />
+        )}
       </View>
     );
 
@@ -61,12 +67,14 @@ export default function ChallengesScreen() {
         renderItem={({ item }) => <ChallengeResultRow challenge={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState
-            icon="podium"
-            color="onSurfaceVariant"
-            title={t('challenges.results.emptyTitle')}
-            message={t('challenges.results.emptyMessage')}
-          />
+          hasResultsSection && (
+            <EmptyState
+              icon="podium"
+              color="onSurfaceVariant"
+              title={t('challenges.results.emptyTitle')}
+              message={t('challenges.results.emptyMessage')}
+            />
+          )
         }
         style={styles.list}
       />
