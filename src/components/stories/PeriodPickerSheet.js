@@ -3,9 +3,33 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { formatPeriodName } from '../../i18n/periodFormatters';
-import { ChoiceTile, Sheet } from '../common';
+import { AppText, ChoiceTile, Sheet } from '../common';
 
 const MAX_WEEK_COUNT = 8;
+
+function PeriodOption({ period, range, isSelected, onPress }) {
+  const locale = useLocale();
+  const periodName = formatPeriodName(locale, period, range);
+  const stepsText = locale.t('common.steps', { count: range.totalSteps });
+
+  return (
+    <ChoiceTile
+      label={periodName}
+      accessibilityHint={stepsText}
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.option}
+      testID={`story-period-${range.startDate}`}
+    >
+      <AppText weight="bold" color={isSelected ? 'accent' : 'onSurface'}>
+        {periodName}
+      </AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {stepsText}
+      </AppText>
+    </ChoiceTile>
+  );
+}
 
 export default function PeriodPickerSheet({ period, ranges, selectedRange, onSelect, onClose }) {
   const locale = useLocale();
@@ -19,12 +43,12 @@ export default function PeriodPickerSheet({ period, ranges, selectedRange, onSel
     >
       <View role="radiogroup" style={styles.options}>
         {(isTruncated ? ranges.slice(0, MAX_WEEK_COUNT) : ranges).map((range) => (
-          <ChoiceTile
+          <PeriodOption
             key={range.startDate}
-            label={formatPeriodName(locale, period, range)}
+            period={period}
+            range={range}
             isSelected={range.startDate === selectedRange.startDate}
             onPress={() => onSelect(range)}
-            testID={`story-period-${range.startDate}`}
           />
         ))}
       </View>
@@ -34,4 +58,11 @@ export default function PeriodPickerSheet({ period, ranges, selectedRange, onSel
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
+  option: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

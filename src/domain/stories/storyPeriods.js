@@ -4,12 +4,16 @@ import { getPeriodRange, getPreviousPeriodRange } from '../history/periods';
 
 const OFFER_DAY_COUNT = 3;
 
-/** Returns the range of each `period` in which one of the ascending `days` has steps, newest first. */
+/**
+ * Returns { startDate, endDate, totalSteps } for each `period` in which one of the ascending `days`
+ * has steps, newest first.
+ */
 export function listPeriodsWithSteps(period, days) {
   const ranges = [];
-  for (const { date, steps } of days) {
+  for (const { date, steps } of days.filter((day) => day.steps > 0)) {
     const isListed = ranges.length > 0 && date <= ranges.at(-1).endDate;
-    if (steps > 0 && !isListed) ranges.push(getPeriodRange(period, date));
+    if (!isListed) ranges.push({ ...getPeriodRange(period, date), totalSteps: 0 });
+    ranges.at(-1).totalSteps += steps;
   }
   return ranges.reverse();
 }

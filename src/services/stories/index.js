@@ -23,7 +23,7 @@ export function createStoryService({ activity, database, settings }) {
   return {
     store,
 
-    /** Returns the ranges of the weeks or years that have steps, newest first. */
+    /** Returns the ranges and totals of the weeks or years that have steps, newest first. */
     listPeriods: (period) => listPeriodsWithSteps(period, listDays()),
 
     /** Resolves with the cards of the 'week' or 'year' that contains `date`. */

@@ -55,3 +55,13 @@ test('listPeriodsWithSteps lists each year that has steps once, newest first', (
     '2024-01-01',
   ]);
 });
+
+test('listPeriodsWithSteps sums the steps from Saturday to Friday', () => {
+  const days = [
+    { date: '2027-01-02', steps: 100 },
+    { date: '2027-01-08', steps: 20 },
+    { date: '2027-01-09', steps: 3 },
+  ];
+
+  expect(listPeriodsWithSteps('week', days).map(({ totalSteps }) => totalSteps)).toEqual([3, 120]);
+});
