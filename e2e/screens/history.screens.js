@@ -38,6 +38,13 @@ captureHistory('history-loading', [], { settings: {}, healthStoreMode: 'hanging'
 captureHistory('history-error', [], { name: 'failing-store' });
 captureHistory('rest-days', ['history-rest-days', 'rest-preset-3', 'rest-day-2027-01-22']);
 
+captureScreen('history-chart', {
+  async navigate({ page }) {
+    await openHistory(page, 'period-previous');
+    await scrollToTestId(page, 'history-readout');
+  },
+});
+
 captureScreen('history-calendar', {
   async navigate({ page }) {
     await openHistory(page, 'history-month');
@@ -63,4 +70,12 @@ captureScreen('ramadan-mode-off', {
 captureScreen('ramadan-mode-on', {
   scenario: RAMADAN_MODE_SCENARIO,
   navigate: ({ page }) => page.getByTestId('ramadan-edit').click(),
+});
+
+captureScreen('ramadan-mode-confirm', {
+  scenario: RAMADAN_MODE_SCENARIO,
+  async navigate({ page }) {
+    await page.getByTestId('ramadan-edit').click();
+    await page.getByTestId('ramadan-disable').click();
+  },
 });

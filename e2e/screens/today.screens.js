@@ -20,6 +20,19 @@ captureScreen('today-error', {
   navigate: waitForTestId('error-state'),
 });
 
+captureScreen('today-cached', {
+  async navigate({ page, preview }) {
+    await page.getByTestId('today-steps').waitFor();
+    await preview.callControl('setHealthStoreMode', 'failing');
+    await preview.callControl('reopenApp');
+  },
+});
+
+captureScreen('today-rest-day', {
+  scenario: { name: 'returning-user', settings: { restDates: ['2027-01-13', '2027-01-14'] } },
+  navigate: ({ page }) => page.getByTestId('today-streak').hover(),
+});
+
 captureScreen('today-provider-missing', {
   scenario: { provider: 'healthConnect', permissions: { health: 'providerMissing' } },
   navigate: waitForTestId('today-locked'),
@@ -50,6 +63,13 @@ captureScreen('day-detail', {
     await page.getByTestId('today-rings').click();
     await page.getByTestId('period-previous').click();
     await page.getByTestId('hourly-readout').waitFor();
+  },
+});
+
+captureScreen('day-detail-hour', {
+  async navigate({ page }) {
+    await page.getByTestId('today-rings').click();
+    await page.getByRole('button', { name: /07:00|٠٧:٠٠/ }).click();
   },
 });
 
