@@ -2,6 +2,7 @@
 // latitudeDelta, longitudeDelta }: a centre and two spans, in degrees.
 import { tickStep } from 'd3-array';
 import { getDistanceUnitM } from '../units';
+import { wrapLongitude } from './coordinates';
 
 const METRES_PER_DEGREE = 111320;
 const MIN_SPAN_M = 240;
@@ -12,8 +13,13 @@ function getMetresPerLongitudeDegree(latitude) {
   return METRES_PER_DEGREE * Math.cos((latitude * Math.PI) / 180);
 }
 
-/** `bounds` is { south, north, west, east }, or null when it contains nothing. */
-export function extendBounds(bounds, { latitude, longitude }) {
+/**
+ * `bounds` is { south, north, west, east }, or null when it contains nothing. Across the 180th
+ * meridian, west is below -180 or east is above 180.
+ */
+export function extendBounds(bounds, coordinate) {
+  const { latitude } = coordinate;
+  const longitude = wrapLongitude(coordinate.longitude, bounds?.west);
   return {
     south: Math.min(latitude, bounds?.south ?? latitude),
     north: Math.max(latitude, bounds?.north ?? latitude),
@@ -29,7 +35,7 @@ export function fitRegion(bounds, position) {
   const latitude = (south + north) / 2;
   return {
     latitude,
-    longitude: (west + east) / 2,
+    longitude: wrapLongitude((west + east) / 2),
     latitudeDelta: Math.max((north - south) * PADDING_RATIO, MIN_SPAN_M / METRES_PER_DEGREE),
     longitudeDelta: Math.max(
       (east - west) * PADDING_RATIO,
@@ -51,7 +57,7 @@ export function createProjection(region, { width, height }) {
   return {
     metresPerPoint,
     projectCoordinate: ({ latitude, longitude }) => [
-      ((longitude - region.longitude) * metresPerLongitudeDegree) / metresPerPoint,
+      (wrapLongitude(longitude - region.longitude) * metresPerLongitudeDegree) / metresPerPoint,
       ((region.latitude - latitude) * METRES_PER_DEGREE) / metresPerPoint,
     ],
   };

@@ -1,6 +1,7 @@
 // The drawable form of a route: a bounded list of vertices, its bounds and its distance markers.
 import { bisectRight, groups, median } from 'd3-array';
 import { getDistanceUnitM } from '../units';
+import { interpolateCoordinate, wrapLongitude } from './coordinates';
 import { measureDistanceM } from './fixes';
 import { extendBounds } from './mapRegion';
 
@@ -24,8 +25,8 @@ function calculateEffectiveArea(vertices, index) {
   const next = vertices[index + 1];
   if (previous.segmentIndex !== next?.segmentIndex) return Number.MAX_VALUE;
   return Math.abs(
-    (vertex.longitude - previous.longitude) * (next.latitude - previous.latitude) -
-      (vertex.latitude - previous.latitude) * (next.longitude - previous.longitude),
+    wrapLongitude(vertex.longitude - previous.longitude) * (next.latitude - previous.latitude) -
+      (vertex.latitude - previous.latitude) * wrapLongitude(next.longitude - previous.longitude),
   );
 }
 
@@ -45,11 +46,7 @@ function extendMarkers(polyline, point, edgeLengthM) {
     const markerDistanceM = (markers[units].length + 1) * getDistanceUnitM(units);
     const fraction = (markerDistanceM - polyline.distanceM) / edgeLengthM;
     if (fraction > 1) continue;
-    const marker = {
-      latitude: from.latitude + (point.latitude - from.latitude) * fraction,
-      longitude: from.longitude + (point.longitude - from.longitude) * fraction,
-    };
-    markers[units] = [...markers[units], marker];
+    markers[units] = [...markers[units], interpolateCoordinate(from, point, fraction)];
   }
   return markers;
 }

@@ -2,13 +2,9 @@
 // functions return { track, points }: the next state and the route points that became final.
 import { greatest } from 'd3-array';
 import { isFixAccurate, measureDistanceM, measureSpeedMps } from './fixes';
+import { isWithinNoiseRadius, listNextAnchors, measureDetourM, smoothFix } from './movement';
 
-const MIN_NOISE_RADIUS_M = 10;
-const MAX_NOISE_RADIUS_M = 30;
-const MIN_DISPLACEMENT_M = 9;
-const MIN_STOP_DURATION_MS = 25000;
-const MAX_STOP_RADIUS_M = 16;
-const SMOOTHING_TIME_MS = 4000;
+const REST_RADIUS_M = 30;
 const MIN_WALKING_SPEED_MPS = 0.25;
 const MAX_WALKING_SPEED_MPS = 3;
 const MAX_RUNNING_SPEED_MPS = 7;
@@ -38,47 +34,6 @@ export function createTrack(startMs) {
     gapMs: 0,
     hasReportedSpeed: false,
     segmentStarts: [],
-  };
-}
-
-function getNoiseRadiusM(firstFix, secondFix) {
-  const combinedAccuracyM = firstFix.accuracyM + secondFix.accuracyM;
-  return Math.min(MAX_NOISE_RADIUS_M, Math.max(MIN_NOISE_RADIUS_M, combinedAccuracyM));
-}
-
-function isWithinNoiseRadius(firstFix, secondFix) {
-  return measureDistanceM(firstFix, secondFix) < getNoiseRadiusM(firstFix, secondFix);
-}
-
-function isMoving({ anchorFix, smoothedFix, hasMoved }) {
-  return hasMoved && smoothedFix.timeMs - anchorFix.timeMs <= MIN_STOP_DURATION_MS;
-}
-
-/** Leaving the start of a segment or a stop takes more evidence than continuing to move. */
-function getMinDisplacementM(track, fix) {
-  if (isMoving(track)) return Math.max(MIN_DISPLACEMENT_M, fix.accuracyM / 2);
-  const noiseRadiusM = getNoiseRadiusM(track.anchorFix, fix);
-  return track.hasMoved ? Math.min(MAX_STOP_RADIUS_M, noiseRadiusM) : noiseRadiusM;
-}
-
-/** Returns how much longer the path from anchorFix to smoothedFix is through `viaFix`. */
-function measureDetourM({ anchorFix, smoothedFix }, viaFix) {
-  const pathM = measureDistanceM(anchorFix, viaFix) + measureDistanceM(viaFix, smoothedFix);
-  return pathM - measureDistanceM(anchorFix, smoothedFix);
-}
-
-/** Whether the straight line from anchorFix to smoothedFix would cut off a turnaround. */
-function hasTurned(track) {
-  return isMoving(track) && measureDetourM(track, track.turnFix) > track.turnFix.accuracyM;
-}
-
-/** A low-pass filter. Its weight follows the time between fixes, so it works at any fix rate. */
-function smoothFix({ timeMs, latitude, longitude }, fix) {
-  const weight = Math.min(1, (fix.timeMs - timeMs) / SMOOTHING_TIME_MS);
-  return {
-    ...fix,
-    latitude: latitude + (fix.latitude - latitude) * weight,
-    longitude: longitude + (fix.longitude - longitude) * weight,
   };
 }
 
@@ -124,19 +79,18 @@ function moveAnchor({ track, points }, fix) {
 
 function acceptFix(draft, fix) {
   const { track } = draft;
-  const previousFix = track.smoothedFix ?? fix;
-  const turnCandidates = [previousFix, track.turnFix ?? fix];
-  track.anchorFix ??= fix;
+  const previousFix = track.smoothedFix;
   track.acceptedFix = fix;
-  track.smoothedFix = smoothFix(previousFix, fix);
-  track.turnFix = greatest(turnCandidates, (viaFix) => measureDetourM(track, viaFix));
   track.outlierFixes = [];
-
-  const displacementM = measureDistanceM(track.anchorFix, track.smoothedFix);
-  if (displacementM >= getMinDisplacementM(track, fix)) {
-    if (hasTurned(track)) moveAnchor(draft, track.turnFix);
-    moveAnchor(draft, track.smoothedFix);
+  if (!previousFix) {
+    Object.assign(track, { anchorFix: fix, smoothedFix: fix, turnFix: fix });
+    return;
   }
+
+  track.smoothedFix = smoothFix(previousFix, fix);
+  track.turnFix = greatest([previousFix, track.turnFix], (viaFix) => measureDetourM(track, viaFix));
+  const dwellMs = previousFix.timeMs - track.anchorFix.timeMs;
+  for (const nextAnchor of listNextAnchors(track, dwellMs)) moveAnchor(draft, nextAnchor);
   if (!track.hasMoved) return;
   // Around the anchor only the farthest fix counts, so drift does not accumulate.
   const distanceM = track.anchorDistanceM + measureDistanceM(track.anchorFix, fix);
@@ -185,13 +139,13 @@ function advanceSignalTime(draft, timeMs) {
 }
 
 /**
- * The receiver's own speed does not drift with the position. iOS reports an unknown speed as -1 and
- * Android as 0, so 0 counts only from a phone that has reported a speed, and only near the anchor.
+ * The receiver's own speed does not drift with the position. Without satellites, as indoors, iOS
+ * reports -1 and Android 0. Either counts only near the anchor, from a phone that has reported a speed.
  */
 function isAtRest({ anchorFix, hasReportedSpeed }, fix, reportedSpeedMps) {
-  const isSlow = reportedSpeedMps >= 0 && reportedSpeedMps < MIN_WALKING_SPEED_MPS;
+  const isSlow = reportedSpeedMps < MIN_WALKING_SPEED_MPS;
   if (!isSlow || !hasReportedSpeed || !anchorFix) return false;
-  return measureDistanceM(anchorFix, fix) < MAX_NOISE_RADIUS_M + fix.accuracyM;
+  return measureDistanceM(anchorFix, fix) < REST_RADIUS_M + fix.accuracyM;
 }
 
 export function addFixToTrack(track, { reportedSpeedMps, ...fix }) {

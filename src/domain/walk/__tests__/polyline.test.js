@@ -55,6 +55,31 @@ describe('a route of 10 km north and then 10.5 km east', () => {
   });
 });
 
+describe('a route of 1.1 km east across the 180th meridian', () => {
+  const points = [179.996, 179.999, -179.994].map((longitude, index) => ({
+    time: toTime(index),
+    latitude: 0,
+    longitude,
+  }));
+  const polyline = extendPolyline(EMPTY_POLYLINE, points, []);
+  const region = fitRegion(polyline.bounds, null);
+
+  test('has its region centred on a valid longitude', () => {
+    expect(region.longitude).toBeCloseTo(-179.999, 6);
+  });
+
+  test('is projected from west to east across the view', () => {
+    const { projectCoordinate } = createProjection(region, { width: 250, height: 400 });
+    expect(points.map((point) => Math.round(projectCoordinate(point)[0]))).toEqual([
+      -100, -40, 100,
+    ]);
+  });
+
+  test('has its kilometre marker on the line', () => {
+    expect(polyline.markers.metric[0].longitude).toBeCloseTo(-179.995017, 6);
+  });
+});
+
 test('interpolates the position of a kilometre marker', () => {
   const [marker] = buildPolyline(40, (index) => [index * 30]).markers.metric;
   expect(marker.latitude).toBeCloseTo(24.708983, 6);

@@ -47,18 +47,38 @@ describe('distance', () => {
     expect(Math.abs(replayFixes(fixes).distanceM - 419)).toBeLessThan(12.5);
   });
 
-  test.each([1, 2, 5])(
-    'measures 10 lengths of 100 m within 7%% from fixes %i s apart',
-    (intervalSec) => {
-      const fixes = Array.from({ length: 5 }, (_, index) => index * 160000).flatMap((startMs) =>
-        [
-          { startMs, distanceM: 100 },
-          { startMs: startMs + 80000, northM: 100, distanceM: -100 },
-        ].flatMap((options) => createStraightWalk({ ...options, durationSec: 80, intervalSec })),
-      );
-      expect(Math.abs(replayFixes(fixes).distanceM - 1000)).toBeLessThan(70);
+  test.each([
+    [100, 1],
+    [100, 5],
+    [30, 1],
+    [30, 2],
+    [15, 2],
+  ])(
+    'measures 600 m in lengths of %i m within 2%% from fixes %i s apart',
+    (lengthM, intervalSec) => {
+      const durationSec = lengthM * 0.8;
+      const fixes = Array.from({ length: 600 / lengthM }, (_, index) =>
+        createStraightWalk({
+          startMs: index * durationSec * 1000,
+          northM: index % 2 === 0 ? 0 : lengthM,
+          distanceM: index % 2 === 0 ? lengthM : -lengthM,
+          durationSec,
+          intervalSec,
+        }),
+      ).flat();
+      expect(Math.abs(replayFixes(fixes).distanceM - 600)).toBeLessThan(12);
     },
   );
+
+  test('measures 222 m across the 180th meridian', () => {
+    const fixes = Array.from({ length: 101 }, (_, index) => ({
+      timeMs: index * 1000,
+      accuracyM: 5,
+      latitude: 0,
+      longitude: (index < 50 ? 180 : -180) + (index - 50) * 0.00002,
+    }));
+    expect(replayFixes(fixes).distanceM).toBeCloseTo(222.6, 0);
+  });
 
   test.each([8, 15, 30])('does not count a ride at %i m/s between two walks', (speedMps) => {
     const rideM = speedMps * 120;
@@ -109,14 +129,17 @@ describe('drift', () => {
     expect(replayFixes(fixes).distanceM).toBeLessThan(210);
   });
 
-  test('adds under 25 m during a stop of 10 minutes with a slow drift of 14 m', () => {
+  test.each([
+    [14, 12],
+    [40, 22],
+  ])('counts a repeated drift of %i m at most once at an accuracy of %i m', (driftM, accuracyM) => {
     const driftingFixes = Array.from({ length: 600 }, (_, index) => ({
       timeMs: 151000 + index * 1000,
-      accuracyM: 12,
-      ...createCoordinate(200, 7 - 7 * Math.cos(index / 20)),
+      accuracyM,
+      ...createCoordinate(200, (driftM / 2) * (1 - Math.cos(index / 30))),
     }));
-    const fixes = [...createStraightWalk({ distanceM: 200 }), ...driftingFixes];
-    expect(replayFixes(fixes).distanceM).toBeLessThan(225);
+    const fixes = [...createStraightWalk({ distanceM: 200, accuracyM }), ...driftingFixes];
+    expect(replayFixes(fixes).distanceM).toBeLessThan(201 + driftM);
   });
 });
 

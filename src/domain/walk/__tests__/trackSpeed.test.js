@@ -11,7 +11,7 @@ function measureTrackM(fixes) {
   return fixes.reduce((track, fix) => addFixToTrack(track, fix).track, createTrack(0)).distanceM;
 }
 
-test('adds no distance for 20 m of drift while the reported speed is 0', () => {
+test.each([0, -1])('adds no distance for 20 m of drift at a reported speed of %i', (speedMps) => {
   const driftFixes = Array.from({ length: 300 }, (_, index) => ({
     timeMs: WALK_FIXES.at(-1).timeMs + (index + 1) * 2000,
     accuracyM: 20,
@@ -20,7 +20,7 @@ test('adds no distance for 20 m of drift while the reported speed is 0', () => {
 
   const distanceM = measureTrackM([
     ...addReportedSpeed(WALK_FIXES, 1.3),
-    ...addReportedSpeed(driftFixes, 0),
+    ...addReportedSpeed(driftFixes, speedMps),
   ]);
 
   expect(distanceM).toBeCloseTo(400, 0);
