@@ -18,6 +18,10 @@ export function createFakeFileSharing({ scenario, fakeStore }) {
 
     writeTextFile: async ({ text }) => JSON_URI_PREFIX + encodeURIComponent(text),
 
+    // The logic tests cannot load view-shot, so it is required on use.
+    writeViewImage: (viewRef, sizePx) =>
+      require('react-native-view-shot').captureRef(viewRef, { result: 'data-uri', ...sizePx }),
+
     async pickTextFile() {
       // The logic tests cannot load Expo modules, so pickHostFile is required on use.
       const file =

@@ -2,6 +2,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { PixelRatio, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { trackSystemPrompt } from './systemPrompt';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
@@ -24,6 +26,18 @@ export const fileSharing = {
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
     return file.uri;
+  },
+
+  /** Captures a view to a temporary PNG of `sizePx`, { width, height }, and resolves with its URI. */
+  writeViewImage(viewRef, sizePx) {
+    // view-shot takes width and height in points on iOS and in pixels on Android.
+    const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    return captureRef(viewRef, {
+      format: 'png',
+      result: 'tmpfile',
+      width: sizePx.width / pixelsPerUnit,
+      height: sizePx.height / pixelsPerUnit,
+    });
   },
 
   /** Resolves with { sizeBytes, readText() }, or null after a cancellation. */

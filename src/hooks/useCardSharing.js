@@ -1,24 +1,8 @@
 // Captures a story card as a PNG and opens the share sheet with it.
-import pTimeout from 'p-timeout';
 import { useRef, useState } from 'react';
-import { PixelRatio, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 import { IMAGE_SIZE_PX } from '../constants/stories';
 import { useServices } from '../context/ServicesContext';
 import { useAction } from './useAction';
-
-const CAPTURE_TIMEOUT_MS = 20000;
-
-// view-shot takes width and height in points on iOS and in pixels on Android.
-function getCaptureOptions() {
-  const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-  return {
-    format: 'png',
-    result: 'tmpfile',
-    width: IMAGE_SIZE_PX.width / pixelsPerUnit,
-    height: IMAGE_SIZE_PX.height / pixelsPerUnit,
-  };
-}
 
 /**
  * Returns { shareCard(card), isSharing, hasFailed, imageProps }. While imageProps is not null, the
@@ -31,14 +15,11 @@ export function useCardSharing(dialogTitle) {
 
   async function captureCard(card) {
     await new Promise((resolve) => setRequest({ card, onLayout: () => resolve() }));
-    return captureRef(imageRef, getCaptureOptions());
+    return fileSharing.writeViewImage(imageRef, IMAGE_SIZE_PX);
   }
 
   async function captureAndShare(card) {
-    const uri = await pTimeout(captureCard(card), {
-      milliseconds: CAPTURE_TIMEOUT_MS,
-      message: `Capture of card type ${card.type} timed out after ${CAPTURE_TIMEOUT_MS} ms`,
-    }).finally(() => setRequest(null));
+    const uri = await captureCard(card).finally(() => setRequest(null));
     await fileSharing.shareFile({ uri, mimeType: 'image/png', dialogTitle });
   }
 

@@ -5,7 +5,8 @@ import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { defineTask } from 'expo-task-manager';
-import { AppState, Platform } from 'react-native';
+import { AppState, PixelRatio, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { createStore } from 'zustand/vanilla';
 import { registerBackgroundRefresh } from '../backgroundRefresh';
 import { fileSharing } from '../fileSharing';
@@ -98,6 +99,23 @@ describe('fileSharing', () => {
     expect(shareAsync).toHaveBeenCalledWith('file:///a.png', {
       mimeType: 'image/png',
       dialogTitle: 'Share',
+    });
+  });
+
+  test('passes the image size in points on iOS and in pixels on Android', async () => {
+    const viewRef = { current: 7 };
+    const expectedSize = Platform.select({
+      ios: { width: 360, height: 640 },
+      android: { width: 1080, height: 1920 },
+    });
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+    await fileSharing.writeViewImage(viewRef, { width: 1080, height: 1920 });
+
+    expect(captureRef).toHaveBeenCalledWith(viewRef, {
+      format: 'png',
+      result: 'tmpfile',
+      ...expectedSize,
     });
   });
 
