@@ -32,9 +32,11 @@ export default function TileMap({ isPanned, onPan, ...routeProps }) {
     ? [...segments, [polyline.vertices.at(-1), position].map(toCoordinate)]
     : segments;
 
+  // Google Maps throws on a camera move before its layout, and delays onMapLoaded while it moves.
+  const shouldMoveCamera = isReady && hasLoadedTiles && !isPanned;
   useEffect(() => {
-    if (isReady && !isPanned) mapRef.current.animateToRegion(region, CAMERA_ANIMATION_MS);
-  }, [isReady, isPanned, region]);
+    if (shouldMoveCamera) mapRef.current.animateToRegion(region, CAMERA_ANIMATION_MS);
+  }, [shouldMoveCamera, region]);
 
   return (
     <>

@@ -102,5 +102,12 @@ test.each([
 ])('moves the camera to the region unless isPanned is true: %p', (isPanned, expectedCalls) => {
   renderMap({ isPanned });
   fireEvent(screen.getByTestId('native-map'), 'mapReady');
+  fireEvent(screen.getByTestId('native-map'), 'mapLoaded');
   expect(NativeMap.prototype.animateToRegion.mock.calls).toEqual(expectedCalls);
+});
+
+test('does not move the camera on Android until the tiles have loaded', () => {
+  renderMap();
+  fireEvent(screen.getByTestId('native-map'), 'mapReady');
+  expect(NativeMap.prototype.animateToRegion).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
