@@ -53,12 +53,16 @@ export const locationTracker = {
 
   // iOS has no public link to Location Services.
   openLocationSettings: () =>
-    Platform.OS === 'android'
-      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
-      : Linking.openSettings(),
+    trackSystemPrompt(
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
+    ),
 
   async watchPosition(listener) {
-    const subscription = await Location.watchPositionAsync(getUpdateOptions(), (location) =>
+    // Android would ask to turn on network location, which GPS does not need, and reject a refusal.
+    const options = { ...getUpdateOptions(), mayShowUserSettingsDialog: false };
+    const subscription = await Location.watchPositionAsync(options, (location) =>
       listener(toFix(location)),
     );
     return () => subscription.remove();

@@ -1,6 +1,7 @@
 // The system's settings page for this app, which has the motion, location and notification toggles.
 import { Linking } from 'react-native';
+import { trackSystemPrompt } from './systemPrompt';
 
 export const systemSettings = {
-  openAppSettings: () => Linking.openSettings(),
+  openAppSettings: () => trackSystemPrompt(Linking.openSettings()),
 };

@@ -98,6 +98,11 @@ test('watches the position until it is unsubscribed', async () => {
   expect(remove).toHaveBeenCalledTimes(1);
 });
 
+test('watches the position without the network location dialog', async () => {
+  await locationTracker.watchPosition(jest.fn());
+  expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+});
+
 test('opens the location services page, which only Android exposes', async () => {
   await locationTracker.openLocationSettings();
   expect([Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls]).toEqual(

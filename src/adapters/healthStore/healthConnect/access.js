@@ -59,7 +59,7 @@ export const accessMethods = {
     );
   },
 
-  openSettings: async () => openHealthConnectSettings(),
+  openSettings: async () => trackSystemPrompt(openHealthConnectSettings()),
   openProviderListing: () =>
-    Linking.openURL('market://details?id=com.google.android.apps.healthdata'),
+    trackSystemPrompt(Linking.openURL('market://details?id=com.google.android.apps.healthdata')),
 };

@@ -1,4 +1,5 @@
-// Exercise sessions and their routes.
+// Exercise sessions and their routes. A session has no distance or energy field, and separate
+// Distance or ActiveCaloriesBurned records would change the daily totals that the app reads.
 import { ExerciseType, insertRecords, readRecords } from 'react-native-health-connect';
 import { HealthPermissionError } from '../../../domain/health/HealthPermissionError';
 import { assertPermission, hasPermission, initializeClient } from './client';
