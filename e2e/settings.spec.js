@@ -78,3 +78,18 @@ test('export, delete and import restore the streak', async ({ page, preview }) =
 
   await expect(page.getByTestId('today-streak')).toHaveText('2-day streak');
 });
+
+for (const width of [320, 360]) {
+  test(`a reminder weekday is at least 44 points wide at width ${width}`, async ({
+    page,
+    preview,
+  }) => {
+    await page.setViewportSize({ width, height: 640 });
+    await openSettings({ page, preview });
+
+    await page.getByTestId('link-Reminders').click();
+
+    const checkbox = page.getByRole('checkbox', { name: 'Friday' });
+    await expect.poll(async () => (await checkbox.boundingBox()).width).toBeGreaterThanOrEqual(44);
+  });
+}
