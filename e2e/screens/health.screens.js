@@ -92,6 +92,8 @@ captureHealthScreen('weight', createPlanScenario(), ['open-weight']);
 captureHealthScreen('weight-list', RETURNING_USER, ['open-weight', scrollTo('open-weight-plan')]);
 captureHealthScreen('weight-empty', EMPTY_STORE, ['open-weight']);
 captureHealthScreen('weight-error', { name: 'failing-store' }, ['open-weight']);
+captureHealthScreen('weight-loading', { name: 'slow-store' }, ['open-weight']);
+captureHealthScreen('weight-locked', { name: 'health-denied' }, ['open-weight']);
 captureHealthScreen('weight-one-entry', createOneEntryScenario(90), ['open-weight']);
 captureHealthScreen(
   'weight-1000-entries',
@@ -104,6 +106,7 @@ captureHealthScreen(
   },
   ['open-weight', 'weight-period-all'],
 );
+captureHealthScreen('weight-add', RETURNING_USER, ['open-weight', 'weight-add']);
 captureHealthScreen('weight-add-invalid', RETURNING_USER, [
   'open-weight',
   'weight-add',
@@ -154,6 +157,10 @@ captureHealthScreen(
   [...PLAN_STEPS, fillField('plan-birth-year', '2012'), fillField('plan-target', '50')],
 );
 captureHealthScreen('weight-plan-active', createPlanScenario(), PLAN_STEPS);
+captureHealthScreen('weight-plan-overdue', createPlanScenario({ targetKg: 70, weeklyKg: 0.5 }), [
+  ...PLAN_STEPS,
+  scrollTo('plan-projected-date'),
+]);
 captureHealthScreen('weight-plan-adjust', createPlanScenario(), [...PLAN_STEPS, 'plan-adjust']);
 captureHealthScreen('weight-plan-stop', createPlanScenario(), [...PLAN_STEPS, 'plan-stop']);
 captureHealthScreen('weight-plan-reached', createPlanScenario({ targetKg: 72 }), PLAN_STEPS);

@@ -7,7 +7,6 @@ import { useToast } from '../context/ToastContext';
 import { HealthPermissionError } from '../domain/health/HealthPermissionError';
 import { toDisplayWeight } from '../domain/units';
 import { getDisplayWeightLimits } from '../domain/weight/weightLimits';
-import { isolateLtr } from '../i18n/bidi';
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useSampleRefresh } from './useHealth';
@@ -72,8 +71,9 @@ export function useWeightFormatters() {
   const formatWeightValue = (kg) => formatNumber(toDisplayWeight(kg, units), 1);
 
   /** Subtracts the displayed values, so that the result agrees with the figures on screen. */
-  function subtractWeights(kg, otherKg) {
-    return toDisplayWeight(kg, units) - toDisplayWeight(otherKg, units);
+  function formatWeightGap(kg, lowerKg) {
+    const gap = toDisplayWeight(kg, units) - toDisplayWeight(lowerKg, units);
+    return formatNumber(Math.max(0, gap), 1);
   }
 
   /** Formats `value` with up to two decimals and no trailing zero. */
@@ -87,17 +87,9 @@ export function useWeightFormatters() {
     weightUnit,
     formatWeightValue,
     formatWeight: (kg) => `${formatWeightValue(kg)} ${weightUnit}`,
-    formatWeightGap: (kg, targetKg) => formatNumber(Math.max(0, subtractWeights(kg, targetKg)), 1),
+    formatWeightGap,
     formatPaceValue: (weeklyKg) =>
       formatShortDecimal(units === 'metric' ? weeklyKg : toDisplayWeight(weeklyKg, units)),
-
-    /** Returns the signed change with its unit, or null when the displayed values are equal. */
-    formatWeightChange(previousKg, kg) {
-      const change = subtractWeights(kg, previousKg);
-      if (change === 0) return null;
-      const signedValue = (change > 0 ? '+' : '\u2212') + formatNumber(Math.abs(change), 1);
-      return `${isolateLtr(signedValue)} ${weightUnit}`;
-    },
 
     formatRangeError() {
       const { min, max } = getDisplayWeightLimits(units);

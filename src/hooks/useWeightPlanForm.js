@@ -22,7 +22,8 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
   const { t, formatDigits, formatNumber } = useLocale();
   const { weightUnit, formatWeight, formatWeightValue, formatRangeError } = useWeightFormatters();
   const { heightCm: storedHeightCm, units, sex } = useSettings();
-  const context = { currentKg, storedHeightCm, units, sex, today: useToday() };
+  const storedTargetKg = previousPlan?.state === 'active' ? previousPlan.targetKg : undefined;
+  const context = { currentKg, storedHeightCm, storedTargetKg, units, sex, today: useToday() };
   const showToast = useToast();
   const [isSaved, setIsSaved] = useState(false);
   const startPlan = useAction(useServices().health.startWeightPlan, {
@@ -41,14 +42,14 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
       height: formatDigits(heightFields.height ?? ''),
       inches: formatDigits(heightFields.inches ?? ''),
       birthYear: formatDigits(previousPlan?.birthYear ?? ''),
-      target: previousPlan?.state === 'active' ? formatWeightValue(previousPlan.targetKg) : '',
+      target: storedTargetKg ? formatWeightValue(storedTargetKg) : '',
       weeklyKg: WEEKLY_PACES_KG.find((weeklyKg) => weeklyKg >= previousWeeklyKg),
     },
     validate: (values) => parsePlanForm(values, context).errors,
     onSubmit: async (values) => startPlan.run(parsePlanForm(values, context).input),
   });
   // formik.errors arrives one render late and ignores a change of currentKg.
-  const { errors, minTarget, input } = parsePlanForm(formik.values, context);
+  const { errors, minTarget, maxHealthyKg, input } = parsePlanForm(formik.values, context);
 
   function formatError(name) {
     if (name === 'target' && errors.target === 'invalid') return formatRangeError();
@@ -84,6 +85,12 @@ export function useWeightPlanForm({ currentKg, previousPlan, onStarted }) {
     formik,
     handleSubmit,
     getTextFieldProps,
+    targetHint:
+      maxHealthyKg &&
+      t('weight.form.healthyRange', {
+        min: formatNumber(minTarget, 1),
+        max: formatWeight(maxHealthyKg),
+      }),
     input,
     projection: input && calculatePlanProjection(input),
     isDirty: formik.dirty && !isSaved,

@@ -1,5 +1,6 @@
 // A labelled input with an optional `unit`, `hint` and `error`. Numeric fields set inputMode and
-// read their text with parseLocalizedNumber.
+// read their text with parseLocalizedNumber. `isLarge` centres a short value as the main figure.
+// `leading` and `trailing` are controls inside the box.
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fontFamilies, radii, sizes, spacing, typography } from '../../constants/theme';
@@ -8,7 +9,20 @@ import { useStyles, useTheme } from '../../context/ThemeContext';
 import AppText from './AppText';
 import Row from './Row';
 
-export default function TextField({ label, unit, hint, error, onBlur, style, ...inputProps }) {
+const LARGE_STYLE = { minHeight: 88, fontSize: typography.counter.fontSize, textAlign: 'center' };
+
+export default function TextField({
+  label,
+  unit,
+  hint,
+  error,
+  isLarge = false,
+  leading,
+  trailing,
+  onBlur,
+  style,
+  ...inputProps
+}) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const { t, isRtl } = useLocale();
@@ -26,8 +40,10 @@ export default function TextField({ label, unit, hint, error, onBlur, style, ...
         {label}
       </AppText>
       <Row style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        {leading}
         <TextInput
           aria-label={label}
+          allowFontScaling={!isLarge}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={typography.cardTitle.maxScale}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -38,10 +54,11 @@ export default function TextField({ label, unit, hint, error, onBlur, style, ...
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           // Unlike in a Text, textAlign is physical in a TextInput.
-          style={[styles.input, { textAlign: isRtl ? 'right' : 'left' }]}
+          style={[styles.input, { textAlign: isRtl ? 'right' : 'left' }, isLarge && LARGE_STYLE]}
           {...inputProps}
         />
         {unit && <AppText color="onSurfaceVariant">{unit}</AppText>}
+        {trailing}
       </Row>
       {footnote && (
         <AppText

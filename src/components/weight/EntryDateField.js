@@ -1,13 +1,13 @@
 // The date of a weight: today, yesterday, or any earlier date from a calendar.
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { addDaysToDate } from '../../domain/dates';
 import { EARLIEST_WEIGHT_DATE } from '../../domain/weight/weightLimits';
 import { useToday } from '../../hooks/useClock';
 import { useDateLabels } from '../../hooks/useDateLabels';
-import { AppText, ChoiceTile, Icon, Row } from '../common';
+import { AppText, ChoiceTile, Icon, Row, Sheet } from '../common';
 import CalendarPicker from './CalendarPicker';
 
 export default function EntryDateField({ date, onChange }) {
@@ -23,11 +23,6 @@ export default function EntryDateField({ date, onChange }) {
   function handleSelect(selectedDate) {
     setIsCalendarOpen(false);
     onChange(selectedDate);
-  }
-
-  function handleCalendarToggle() {
-    Keyboard.dismiss();
-    setIsCalendarOpen(!isCalendarOpen);
   }
 
   return (
@@ -49,7 +44,7 @@ export default function EntryDateField({ date, onChange }) {
           <ChoiceTile
             label={otherDateLabel}
             isSelected={isOtherDate}
-            onPress={handleCalendarToggle}
+            onPress={() => setIsCalendarOpen(true)}
             testID="weight-other-date"
             style={styles.tile}
           >
@@ -63,11 +58,13 @@ export default function EntryDateField({ date, onChange }) {
         </Row>
       </View>
       {isCalendarOpen && (
-        <CalendarPicker
-          selectedDate={date}
-          range={{ startDate: EARLIEST_WEIGHT_DATE, endDate: today }}
-          onSelect={handleSelect}
-        />
+        <Sheet title={t('weight.date.title')} onClose={() => setIsCalendarOpen(false)}>
+          <CalendarPicker
+            selectedDate={date}
+            range={{ startDate: EARLIEST_WEIGHT_DATE, endDate: today }}
+            onSelect={handleSelect}
+          />
+        </Sheet>
       )}
     </>
   );

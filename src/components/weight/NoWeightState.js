@@ -1,4 +1,4 @@
-// The empty state of the weight history. `onAdd` adds a button.
+// The empty state of the Health tab's weight card.
 import { useLocale } from '../../context/LocaleContext';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { EmptyState } from '../common';

@@ -50,8 +50,16 @@ export default function PlanForm({ header, latestDay, previousPlan, onAddWeight,
   const { t } = useLocale();
   const { formatRelativeDate } = useDateLabels();
   const { weightUnit, formatWeight } = useWeightFormatters();
-  const { formik, handleSubmit, getTextFieldProps, input, projection, isDirty, isSaving } =
-    useWeightPlanForm({ currentKg: latestDay.kg, previousPlan, onStarted });
+  const {
+    formik,
+    handleSubmit,
+    getTextFieldProps,
+    targetHint,
+    input,
+    projection,
+    isDirty,
+    isSaving,
+  } = useWeightPlanForm({ currentKg: latestDay.kg, previousPlan, onStarted });
 
   const footer = (
     <Button
@@ -70,6 +78,7 @@ export default function PlanForm({ header, latestDay, previousPlan, onAddWeight,
         inputMode="decimal"
         label={t('weight.form.target')}
         unit={weightUnit}
+        hint={targetHint}
         testID="plan-target"
         {...getTextFieldProps('target')}
       />

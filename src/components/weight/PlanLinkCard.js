@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
 import { calculateProjectedDate } from '../../domain/weight/weightPlan';
+import { useToday } from '../../hooks/useClock';
 import { useWeightFormatters, useWeightPlan } from '../../hooks/useWeight';
 import { Card, Icon, ListRow } from '../common';
 import TargetProgress from './TargetProgress';
@@ -11,11 +12,17 @@ export default function PlanLinkCard({ currentKg }) {
   const { formatWeight } = useWeightFormatters();
   const navigation = useNavigation();
   const { data: plan } = useWeightPlan();
+  const today = useToday();
+
+  function formatProjectedDate(date) {
+    if (date <= today) return t('weight.plan.overdue');
+    return t('weight.plan.link.active', { date: formatFullDate(date) });
+  }
 
   function formatSubtitle() {
     switch (plan?.state) {
       case 'active':
-        return t('weight.plan.link.active', { date: formatFullDate(calculateProjectedDate(plan)) });
+        return formatProjectedDate(calculateProjectedDate(plan));
       case 'reached':
         return t('weight.plan.link.reached', { weight: formatWeight(plan.targetKg) });
       default:

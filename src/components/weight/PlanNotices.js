@@ -9,6 +9,14 @@ export default function PlanNotices({ projection }) {
   const { weightUnit, formatPaceValue } = useWeightFormatters();
   const { isPaceCapped, isFloorApplied, weeklyKg, dailyKcal, floorDate } = projection ?? {};
 
+  function formatFloorMessage() {
+    if (floorDate === null) return t('weight.plan.noDeficit', { dailyKcal });
+    // A user who is ahead of the plan can meet projectedDate despite the floor.
+    if (floorDate <= projection.projectedDate)
+      return t('weight.plan.floorOnSchedule', { dailyKcal });
+    return t('weight.plan.floorApplied', { dailyKcal, date: formatFullDate(floorDate) });
+  }
+
   return (
     <>
       {isPaceCapped && (
@@ -22,15 +30,7 @@ export default function PlanNotices({ projection }) {
         />
       )}
       {isFloorApplied && (
-        <Notice
-          icon="restaurant-outline"
-          color="amber"
-          message={
-            floorDate
-              ? t('weight.plan.floorApplied', { dailyKcal, date: formatFullDate(floorDate) })
-              : t('weight.plan.noDeficit', { dailyKcal })
-          }
-        />
+        <Notice icon="restaurant-outline" color="amber" message={formatFloorMessage()} />
       )}
       <AppText variant="caption" color="onSurfaceVariant" align="center" testID="plan-disclaimer">
         {t('weight.plan.disclaimer', { minAge: MIN_AGE })}

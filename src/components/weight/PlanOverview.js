@@ -1,6 +1,5 @@
 // An active or reached plan.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -9,19 +8,11 @@ import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeightFormatters } from '../../hooks/useWeight';
-import {
-  AppText,
-  Button,
-  Card,
-  ConfirmDialog,
-  Divider,
-  IconTile,
-  ListRow,
-  Screen,
-} from '../common';
+import { Button, Card, ConfirmDialog, Divider, ListRow, Screen, StatRow } from '../common';
 import PlanChartCard from './PlanChartCard';
 import PlanNotices from './PlanNotices';
 import ProjectionCard from './ProjectionCard';
+import WeightHero from './WeightHero';
 
 function ActivePlan({ plan, days, onEdit }) {
   const { t } = useLocale();
@@ -75,23 +66,28 @@ function ActivePlan({ plan, days, onEdit }) {
 
 function ReachedPlan({ plan, days }) {
   const { t, formatFullDate } = useLocale();
-  const { formatWeight } = useWeightFormatters();
+  const { weightUnit, formatWeightGap, formatWeightValue } = useWeightFormatters();
+  const { startKg, targetKg, endDate } = plan;
 
   return (
     <>
-      <Card latticeColor="amber" style={styles.reachedCard}>
-        <IconTile icon="trophy" color="amber" size={72} />
-        <AppText variant="title" role="heading" align="center">
-          {t('weight.plan.reachedTitle')}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {t('weight.plan.reachedMessage', {
-            startWeight: formatWeight(plan.startKg),
-            targetWeight: formatWeight(plan.targetKg),
-            date: formatFullDate(plan.endDate),
-          })}
-        </AppText>
-      </Card>
+      <WeightHero
+        icon="trophy"
+        title={t('weight.plan.reached.title')}
+        message={t('weight.plan.reached.message', { date: formatFullDate(endDate) })}
+      >
+        <Divider />
+        <StatRow
+          stats={[
+            { value: formatWeightValue(startKg), label: t('weight.plan.reached.start') },
+            { value: formatWeightValue(targetKg), label: t('weight.chart.target') },
+            {
+              value: formatWeightGap(startKg, targetKg),
+              label: t('weight.plan.reached.loss', { unit: weightUnit }),
+            },
+          ]}
+        />
+      </WeightHero>
       <PlanChartCard plan={plan} days={days} />
     </>
   );
@@ -116,7 +112,3 @@ export default function PlanOverview({ header, plan, days, onAddWeight, onEdit }
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  reachedCard: { alignItems: 'center' },
-});

@@ -1,22 +1,22 @@
 // One weight in the list. An entry of another app is read-only and says where to change it.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useWeightFormatters } from '../../hooks/useWeight';
 import { isolateText } from '../../i18n/bidi';
-import { AppText, Card, Chip, Icon, Row } from '../common';
+import { AppText, Card, Icon, Row } from '../common';
+import WeightChangeChip from './WeightChangeChip';
 
 export default function WeightEntryRow({ entry, previousKg = entry.kg, onEdit }) {
   const { t, formatTimeOfDay } = useLocale();
   const { formatRelativeDate } = useDateLabels();
-  const { formatWeight, formatWeightChange } = useWeightFormatters();
+  const { formatWeight } = useWeightFormatters();
   const storeName = useHealthStoreName();
 
   const isEditable = entry.clientId !== null;
   const weight = formatWeight(entry.kg);
-  const change = formatWeightChange(previousKg, entry.kg);
   const time = t('common.joined', {
     first: formatRelativeDate(entry.date),
     second: formatTimeOfDay(entry.time),
@@ -29,19 +29,19 @@ export default function WeightEntryRow({ entry, previousKg = entry.kg, onEdit })
   return (
     <Card {...cardProps} testID="weight-entry" style={styles.card}>
       <Row>
-        <View style={styles.texts}>
-          <AppText variant="cardTitle">{weight}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {time}
-          </AppText>
-        </View>
-        {change && <Chip label={change} color={entry.kg < previousKg ? 'cyan' : undefined} />}
+        <AppText variant="cardTitle" style={styles.weight}>
+          {weight}
+        </AppText>
+        <WeightChangeChip previousKg={previousKg} kg={entry.kg} />
         <Icon
           name={isEditable ? 'create-outline' : 'lock-closed-outline'}
           size={18}
           color="onSurfaceVariant"
         />
       </Row>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {time}
+      </AppText>
       {!isEditable && (
         <AppText variant="label" weight="regular" color="onSurfaceVariant">
           {t('weight.readOnly', { source, storeName })}
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },
-  texts: { flex: 1 },
+  weight: { flex: 1 },
 });

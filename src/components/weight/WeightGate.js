@@ -2,6 +2,7 @@
 // access is locked.
 import { useActivityState } from '../../hooks/useActivity';
 import { useWeightHistory } from '../../hooks/useHealth';
+import { Card } from '../common';
 import LockedHealthState from '../health/LockedHealthState';
 import MetricContent from '../health/MetricContent';
 
@@ -10,9 +11,11 @@ export default function WeightGate({ children }) {
   const isLocked = useActivityState() === 'locked';
 
   if (isLocked && !query.data?.entries.length) return <LockedHealthState />;
-  return (
+  const content = (
     <MetricContent metric="weight" query={query}>
       {children}
     </MetricContent>
   );
+  // `children` renders its own cards.
+  return query.data ? content : <Card>{content}</Card>;
 }

@@ -2,19 +2,21 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
+import { DEFAULT_WEIGHT_KG } from '../../domain/daySummary';
 import { parseWeightKg } from '../../domain/weight/weightEntry';
 import { useToday } from '../../hooks/useClock';
 import { useWeightHistory } from '../../hooks/useHealth';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeightFormatters, useWeightWrites } from '../../hooks/useWeight';
-import { Button, ConfirmDialog, Row, Sheet, TextField } from '../common';
+import { Button, ConfirmDialog, Row, Sheet } from '../common';
 import EntryDateField from './EntryDateField';
+import WeightField from './WeightField';
 import WriteFailureNotice from './WriteFailureNotice';
 
 export default function WeightSheet({ storedEntry, onClose }) {
   const { t } = useLocale();
-  const { weightUnit, formatRangeError, formatWeight, formatWeightValue } = useWeightFormatters();
+  const { formatRangeError, formatWeight, formatWeightValue } = useWeightFormatters();
   const { units } = useSettings();
   const storeName = useHealthStoreName();
   const today = useToday();
@@ -85,17 +87,13 @@ export default function WeightSheet({ storedEntry, onClose }) {
       onClose={onClose}
     >
       {failure && <WriteFailureNotice failure={failure} />}
-      <TextField
+      <WeightField
         ref={inputRef}
-        selectTextOnFocus
-        inputMode="decimal"
-        label={t('health.weight.title')}
-        unit={weightUnit}
         value={text}
+        initialKg={(storedEntry ?? latestEntry)?.kg ?? DEFAULT_WEIGHT_KG}
         hint={hint}
         error={hasSubmitted && kg === null ? formatRangeError() : undefined}
         onChangeText={setText}
-        testID="weight-input"
       />
       <EntryDateField date={date} onChange={setSelectedDate} />
       {isConfirmingDelete && (

@@ -10,7 +10,10 @@ export default function WeightTrendCard({ days }) {
   const { t, formatDigits } = useLocale();
   const today = useToday();
   const [selectedPeriod, setSelectedPeriod] = useState(null);
-  const period = selectedPeriod ?? chooseWeightPeriod(days, today);
+  const defaultPeriod = chooseWeightPeriod(days, today);
+  const period = selectedPeriod ?? defaultPeriod;
+  // While every entry fits in a month, all periods draw the same chart.
+  const hasPeriodChoice = defaultPeriod !== 'month';
 
   return (
     <Card>
@@ -22,15 +25,17 @@ export default function WeightTrendCard({ days }) {
         readoutVariant="counter"
         testID="weight-trend"
       />
-      <SegmentedControl
-        options={WEIGHT_PERIODS.map((value) => ({
-          value,
-          label: formatDigits(t(`weight.periods.${value}`)),
-          testID: `weight-period-${value}`,
-        }))}
-        value={period}
-        onChange={setSelectedPeriod}
-      />
+      {hasPeriodChoice && (
+        <SegmentedControl
+          options={WEIGHT_PERIODS.map((value) => ({
+            value,
+            label: formatDigits(t(`weight.periods.${value}`)),
+            testID: `weight-period-${value}`,
+          }))}
+          value={period}
+          onChange={setSelectedPeriod}
+        />
+      )}
     </Card>
   );
 }

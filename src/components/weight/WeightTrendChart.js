@@ -9,10 +9,11 @@ import { useDateLabels } from '../../hooks/useDateLabels';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeightFormatters } from '../../hooks/useWeight';
 import LineChart from '../charts/LineChart';
-import { AppText, Chip } from '../common';
+import { AppText } from '../common';
 import ChartReadout from '../health/ChartReadout';
 import EmptyPeriodState from '../health/EmptyPeriodState';
 import ChartLegend from './ChartLegend';
+import WeightChangeChip from './WeightChangeChip';
 
 export default function WeightTrendChart({
   days,
@@ -23,8 +24,8 @@ export default function WeightTrendChart({
   testID,
 }) {
   const { t } = useLocale();
-  const { formatDate, formatRelativeDate } = useDateLabels();
-  const { weightUnit, formatWeight, formatWeightChange, formatWeightValue } = useWeightFormatters();
+  const { formatRelativeDate } = useDateLabels();
+  const { weightUnit, formatWeight, formatWeightValue } = useWeightFormatters();
   const unitKg = getWeightUnitKg(useSettings().units);
   const range = getWeightPeriodRange(period, days, useToday());
   const [selectedDate, setSelectedDate] = useState(null);
@@ -34,7 +35,6 @@ export default function WeightTrendChart({
   const chartDays = downsampleDays(periodDays);
   const [firstDay, lastDay] = [chartDays[0], chartDays.at(-1)];
   const shownDay = chartDays.find(({ date }) => date === selectedDate) ?? lastDay;
-  const change = formatWeightChange(firstDay.kg, lastDay.kg);
   const listPoints = (field) =>
     chartDays.map((day) => ({ date: day.date, value: day[field] / unitKg }));
   const legendItems = [
@@ -52,12 +52,7 @@ export default function WeightTrendChart({
         caption={formatRelativeDate(shownDay.date)}
         testID={`${testID}-readout`}
       >
-        {change && (
-          <Chip
-            color="cyan"
-            label={t('weight.chart.change', { change, date: formatDate(firstDay.date) })}
-          />
-        )}
+        <WeightChangeChip previousKg={firstDay.kg} kg={lastDay.kg} sinceDate={firstDay.date} />
       </ChartReadout>
       <LineChart
         height={height}

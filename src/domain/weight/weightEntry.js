@@ -2,7 +2,7 @@
 import { getDayStartTime, toLocalDate } from '../dates';
 import { parseLocalizedNumber } from '../digits';
 import { getWeightUnitKg, toDisplayWeight } from '../units';
-import { isWeightInRange } from './weightLimits';
+import { getDisplayWeightLimits, isWeightInRange } from './weightLimits';
 
 /**
  * Parses `text` as kilograms or pounds with one decimal. Returns kilograms, or null when it is not a
@@ -14,6 +14,13 @@ export function parseWeightKg(text, units, storedKg) {
   const unitKg = getWeightUnitKg(units);
   const roundedKg = (Math.round(value * 10) / 10) * unitKg;
   return isWeightInRange(value * unitKg) && isWeightInRange(roundedKg) ? roundedKg : null;
+}
+
+/** Moves `kg` by 0.1 of the user's unit, within the limits. `direction` is -1 or 1. */
+export function shiftWeightKg(kg, units, direction) {
+  const { min, max } = getDisplayWeightLimits(units);
+  const value = toDisplayWeight(kg, units) + direction / 10;
+  return Math.min(max, Math.max(min, value)) * getWeightUnitKg(units);
 }
 
 /** Moves the clock time of `storedTime`, or of `currentTime`, to `date`. Never returns a future time. */

@@ -1,8 +1,10 @@
 // The projection, calorie target and progress of a weight plan.
 import { addDaysToDate, countDaysBetween } from '../dates';
+import { toDisplayWeight } from '../units';
 import { ROUNDING_TOLERANCE, WEIGHT_LIMITS_KG } from './weightLimits';
 
 export const MIN_BMI = 18.5;
+const MAX_HEALTHY_BMI = 24.9;
 export const MIN_AGE = 18;
 export const MAX_WEEKLY_LOSS_PERCENT = 1;
 const ACTIVITY_FACTOR = 1.4;
@@ -13,6 +15,10 @@ const ON_TRACK_MARGIN_KG = 0.5;
 
 export function getMinTargetKg(heightCm) {
   return Math.max(WEIGHT_LIMITS_KG.min, MIN_BMI * (heightCm / 100) ** 2);
+}
+
+export function getMaxHealthyKg(heightCm) {
+  return MAX_HEALTHY_BMI * (heightCm / 100) ** 2;
 }
 
 /** Returns the age reached in the year of `date`. */
@@ -108,14 +114,16 @@ export function listPlanDays({ startDate, endDate, startKg }, days) {
 }
 
 /**
- * Returns `plan` in the state that the daily weights imply. A reached plan becomes active again
- * when the entry that reached it is corrected, but not when its history is merely unreadable.
+ * Returns `plan` in the state that the daily weights imply, compared as displayed in `units`. A
+ * reached plan becomes active again when the entry that reached it is corrected, but not when its
+ * history is merely unreadable.
  */
-export function resolvePlanState(plan, days) {
+export function resolvePlanState(plan, days, units) {
   const isHistoryReadable = days[0]?.date <= plan.startDate;
   if (plan.state === 'stopped' || (plan.state === 'reached' && !isHistoryReadable)) return plan;
+  const target = toDisplayWeight(plan.targetKg, units);
   const reachedDay = days.find(
-    ({ date, kg }) => date >= plan.startDate && kg <= plan.targetKg + ROUNDING_TOLERANCE,
+    ({ date, kg }) => date >= plan.startDate && toDisplayWeight(kg, units) <= target,
   );
   return reachedDay
     ? { ...plan, state: 'reached', endDate: reachedDay.date }

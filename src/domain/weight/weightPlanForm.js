@@ -4,7 +4,7 @@ import { parseLocalizedNumber } from '../digits';
 import { INCHES_PER_FOOT, toDisplayWeight, toFeetAndInches, toHeightCm } from '../units';
 import { parseWeightKg } from './weightEntry';
 import { HEIGHT_LIMITS_CM, toDisplayMinimum } from './weightLimits';
-import { calculateAge, getMinTargetKg, MIN_AGE } from './weightPlan';
+import { calculateAge, getMaxHealthyKg, getMinTargetKg, MIN_AGE } from './weightPlan';
 
 const MAX_AGE = 110;
 
@@ -47,16 +47,17 @@ function parseHeightCm(values, { units, storedHeightCm }) {
 
 /**
  * `values` is { height, inches, birthYear, target, weeklyKg } and `context` is { currentKg,
- * storedHeightCm, units, sex, today }. Returns:
+ * storedHeightCm, storedTargetKg, units, sex, today }. Returns:
  * - errors: an error code for each invalid one of height, birthYear and target.
  * - minTarget: the lowest allowed target in the user's units.
+ * - maxHealthyKg: the upper end of the healthy BMI range, or null while the height is invalid.
  * - input: the input of calculatePlanProjection, or null when there is an error.
  */
 export function parsePlanForm(values, context) {
-  const { currentKg, units, sex, today } = context;
+  const { currentKg, storedTargetKg, units, sex, today } = context;
   const heightCm = parseHeightCm(values, context);
   const birthYear = parseLocalizedNumber(values.birthYear);
-  const targetKg = parseWeightKg(values.target, units);
+  const targetKg = parseWeightKg(values.target, units, storedTargetKg);
 
   const isHeightValid = !FORM_SCHEMA.extract('height').validate(heightCm).error;
   const minTarget = toDisplayMinimum(getMinTargetKg(isHeightValid ? heightCm : 0), units);
@@ -86,5 +87,6 @@ export function parsePlanForm(values, context) {
     birthYear,
     sex,
   };
-  return { errors, minTarget, input: error ? null : input };
+  const maxHealthyKg = isHeightValid ? getMaxHealthyKg(heightCm) : null;
+  return { errors, minTarget, maxHealthyKg, input: error ? null : input };
 }

@@ -1,16 +1,11 @@
 // The weight plan: a request for a first weight, the form, or the plan's progress. As the
 // WeightPlanEditor route it is always the form, so that going back returns to the progress.
 import { useState } from 'react';
-import {
-  EmptyState,
-  QueryContent,
-  Screen,
-  SkeletonBlock,
-  StackHeader,
-} from '../../components/common';
+import { Button, QueryContent, Screen, SkeletonBlock, StackHeader } from '../../components/common';
 import PlanForm from '../../components/weight/PlanForm';
 import PlanOverview from '../../components/weight/PlanOverview';
 import WeightGate from '../../components/weight/WeightGate';
+import WeightHero from '../../components/weight/WeightHero';
 import WeightSheet from '../../components/weight/WeightSheet';
 import { useLocale } from '../../context/LocaleContext';
 import { useWeightHistory } from '../../hooks/useHealth';
@@ -28,15 +23,14 @@ export default function WeightPlanScreen({ navigation, route }) {
 
   function renderWeightRequest() {
     return (
-      <EmptyState
-        icon="scale-outline"
-        color="cyan"
+      <WeightHero
+        icon="flag"
         title={t('weight.plan.needsWeight.title')}
         message={t('weight.plan.needsWeight.message')}
-        actionLabel={t('weight.add')}
-        onAction={handleAddWeight}
         testID="plan-needs-weight"
-      />
+      >
+        <Button icon="add" label={t('weight.add')} onPress={handleAddWeight} />
+      </WeightHero>
     );
   }
 

@@ -1,32 +1,29 @@
 // The weight chart, the plan and every entry.
 import { useState } from 'react';
-import {
-  Button,
-  Card,
-  CardList,
-  Screen,
-  SectionHeader,
-  StackHeader,
-} from '../../components/common';
-import NoWeightState from '../../components/weight/NoWeightState';
+import { Button, CardList, Screen, SectionHeader, StackHeader } from '../../components/common';
 import PlanLinkCard from '../../components/weight/PlanLinkCard';
 import WeightEntryRow from '../../components/weight/WeightEntryRow';
 import WeightGate from '../../components/weight/WeightGate';
+import WeightHero from '../../components/weight/WeightHero';
 import WeightSheet from '../../components/weight/WeightSheet';
 import WeightTrendCard from '../../components/weight/WeightTrendCard';
 import { useLocale } from '../../context/LocaleContext';
 import { useAction } from '../../hooks/useAction';
 import { useSampleRefresh, useWeightHistory } from '../../hooks/useHealth';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 
 function WeightOverview({ history: { days, entries } }) {
   const { t, formatNumber } = useLocale();
+  const storeName = useHealthStoreName();
 
   if (entries.length === 0) {
     return (
       <>
-        <Card latticeColor="cyan">
-          <NoWeightState />
-        </Card>
+        <WeightHero
+          icon="scale"
+          title={t('health.weight.emptyTitle')}
+          message={t('health.weight.emptyMessage', { storeName })}
+        />
         <PlanLinkCard />
       </>
     );

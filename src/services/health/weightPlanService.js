@@ -41,6 +41,7 @@ export function createWeightPlanService({ database, lifecycle, settings }) {
       return changePlanState((plan) => ({ ...plan, state: 'stopped', endDate }));
     },
 
-    updatePlanState: (days) => changePlanState((plan) => resolvePlanState(plan, days)),
+    updatePlanState: (days) =>
+      changePlanState((plan) => resolvePlanState(plan, days, settings.getSettings().units)),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { toDisplayWeight } from '../../units';
-import { getEntryTime, parseWeightKg } from '../weightEntry';
+import { getEntryTime, parseWeightKg, shiftWeightKg } from '../weightEntry';
 import { getDisplayWeightLimits } from '../weightLimits';
 
 describe('parseWeightKg', () => {
@@ -61,5 +61,16 @@ describe('getEntryTime', () => {
     });
 
     expect(time).toEqual(new Date(expectedTime));
+  });
+});
+
+describe('shiftWeightKg', () => {
+  test.each([
+    [72.04, 'metric', -1, 71.9],
+    [68, 'imperial', 1, 150],
+    [30, 'metric', -1, 30],
+    [300, 'imperial', 1, 661.3],
+  ])('moves %d kg in %s units by %d to a displayed %d', (kg, units, direction, expectedValue) => {
+    expect(toDisplayWeight(shiftWeightKg(kg, units, direction), units)).toBe(expectedValue);
   });
 });

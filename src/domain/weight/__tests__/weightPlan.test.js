@@ -145,34 +145,46 @@ describe('resolvePlanState', () => {
   const listDays = (kg) => [START_DAY, { date: '2027-07-01', kg }];
 
   test('stays active 0.1 kg above the target', () => {
-    expect(resolvePlanState(PLAN, listDays(70.1))).toEqual(PLAN);
+    expect(resolvePlanState(PLAN, listDays(70.1), 'metric')).toEqual(PLAN);
   });
 
   test('is reached on the date of the target weight', () => {
-    expect(resolvePlanState(PLAN, listDays(70))).toEqual(REACHED_PLAN);
+    expect(resolvePlanState(PLAN, listDays(70), 'metric')).toEqual(REACHED_PLAN);
+  });
+
+  test('is reached by 70.04 kg, which is displayed as the target', () => {
+    expect(resolvePlanState(PLAN, listDays(70.04), 'metric')).toEqual(REACHED_PLAN);
+  });
+
+  test('stays active at 70.04 kg in pounds, which is displayed 0.1 above the target', () => {
+    expect(resolvePlanState(PLAN, listDays(70.04), 'imperial')).toEqual(PLAN);
   });
 
   test('ignores a lower weight from before the plan', () => {
-    expect(resolvePlanState(PLAN, [{ date: '2020-01-01', kg: 68 }, START_DAY])).toEqual(PLAN);
+    expect(resolvePlanState(PLAN, [{ date: '2020-01-01', kg: 68 }, START_DAY], 'metric')).toEqual(
+      PLAN,
+    );
   });
 
   test('stays reached after a later gain', () => {
     const days = [...listDays(70), { date: '2027-08-01', kg: 73 }];
 
-    expect(resolvePlanState(REACHED_PLAN, days)).toEqual(REACHED_PLAN);
+    expect(resolvePlanState(REACHED_PLAN, days, 'metric')).toEqual(REACHED_PLAN);
   });
 
   test('becomes active again when the entry that reached it is corrected', () => {
-    expect(resolvePlanState(REACHED_PLAN, listDays(80))).toEqual(PLAN);
+    expect(resolvePlanState(REACHED_PLAN, listDays(80), 'metric')).toEqual(PLAN);
   });
 
   test('stays reached when its history is unreadable', () => {
-    expect(resolvePlanState(REACHED_PLAN, [{ date: '2027-09-01', kg: 73 }])).toEqual(REACHED_PLAN);
+    expect(resolvePlanState(REACHED_PLAN, [{ date: '2027-09-01', kg: 73 }], 'metric')).toEqual(
+      REACHED_PLAN,
+    );
   });
 
   test('leaves a stopped plan stopped', () => {
     const stoppedPlan = { ...PLAN, state: 'stopped', endDate: '2027-02-01' };
 
-    expect(resolvePlanState(stoppedPlan, listDays(70))).toEqual(stoppedPlan);
+    expect(resolvePlanState(stoppedPlan, listDays(70), 'metric')).toEqual(stoppedPlan);
   });
 });

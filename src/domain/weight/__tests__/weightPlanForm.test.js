@@ -98,3 +98,15 @@ describe('imperial units', () => {
     });
   });
 });
+
+test('keeps storedTargetKg while the field still shows it in pounds', () => {
+  expect(parseImperialForm({ target: '149.9' }, { storedTargetKg: 68 }).input.targetKg).toBe(68);
+});
+
+test('returns the weight at a BMI of 24.9 as maxHealthyKg', () => {
+  expect(parseForm({ height: '200' }).maxHealthyKg).toBe(99.6);
+});
+
+test('returns no maxHealthyKg for an incomplete height', () => {
+  expect(parseForm({ height: '17' }).maxHealthyKg).toBeNull();
+});

@@ -145,6 +145,14 @@ describe('Weight', () => {
     expect(screen.getByRole('button', { name: /^72.5 kg, 5 March 2026/ })).toBeVisible();
   });
 
+  test('steps down from the latest entry while the field is empty', async () => {
+    await openNewEntry({ weightSamples: [OWN_WEIGHT] });
+
+    await pressControl('Decrease');
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('89.9');
+  });
+
   test('dates an entry today when midnight passes in the open sheet', async () => {
     const { controls } = await openNewEntry();
     await performAction(() => controls.setTime('2027-01-14T00:02'));
@@ -225,6 +233,26 @@ describe('Weight Plan', () => {
     await saveWeight('90');
 
     expect(screen.getByText('Starting from 90.0 kg (Today)')).toBeVisible();
+  });
+
+  test('gives no later date for the calorie floor when the user is far enough ahead', async () => {
+    const plan = {
+      startKg: 65,
+      targetKg: 58,
+      weeklyKg: 0.65,
+      startDate: '2026-12-20',
+      state: 'active',
+      endDate: null,
+      birthYear: 1982,
+    };
+
+    await openPlan({
+      settings: { sex: 'female', heightCm: 155 },
+      weightSamples: [{ ...OWN_WEIGHT, kg: 60 }],
+      tableRows: { documents: [{ name: 'weightPlan', json: JSON.stringify(plan) }] },
+    });
+
+    expect(screen.getByText(/you can still finish on time/)).toBeVisible();
   });
 
   test('starts a plan from feet, inches and pounds', async () => {

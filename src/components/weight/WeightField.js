@@ -1,0 +1,45 @@
+// The weight as a large figure between minus and plus buttons, which start from `initialKg` while
+// `value` is not a weight. The remaining props are those of TextField.
+import { useLocale } from '../../context/LocaleContext';
+import { useTheme } from '../../context/ThemeContext';
+import { parseWeightKg, shiftWeightKg } from '../../domain/weight/weightEntry';
+import { useSettings } from '../../hooks/useSettings';
+import { useWeightFormatters } from '../../hooks/useWeight';
+import { IconButton, TextField } from '../common';
+
+export default function WeightField({ value, initialKg, onChangeText, ...fieldProps }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const { units } = useSettings();
+  const { weightUnit, formatWeightValue } = useWeightFormatters();
+
+  function renderStepButton(direction, icon, labelKey) {
+    const kg = parseWeightKg(value, units) ?? initialKg;
+    return (
+      <IconButton
+        icon={icon}
+        label={t(labelKey)}
+        onPress={() => onChangeText(formatWeightValue(shiftWeightKg(kg, units, direction)))}
+        style={{ backgroundColor: colors.surface }}
+      />
+    );
+  }
+
+  return (
+    <TextField
+      isLarge
+      selectTextOnFocus
+      inputMode="decimal"
+      label={t('weight.entry.label', { unit: weightUnit })}
+      aria-label={t('health.weight.title')}
+      accessibilityHint={weightUnit}
+      value={value}
+      placeholder={formatWeightValue(0)}
+      leading={renderStepButton(-1, 'remove', 'weight.entry.decrease')}
+      trailing={renderStepButton(1, 'add', 'weight.entry.increase')}
+      onChangeText={onChangeText}
+      testID="weight-input"
+      {...fieldProps}
+    />
+  );
+}

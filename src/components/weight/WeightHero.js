@@ -1,0 +1,19 @@
+// The main card of a weight screen that has no chart to lead with.
+import { AppText, Card, Icon, StarHero } from '../common';
+
+export default function WeightHero({ icon, title, message, testID, children }) {
+  return (
+    <Card latticeColor="cyan" testID={testID}>
+      <StarHero color="cyan">
+        <Icon name={icon} size={64} color="cyan" />
+      </StarHero>
+      <AppText variant="heading" role="heading" align="center">
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant" align="center">
+        {message}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
