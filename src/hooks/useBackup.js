@@ -1,6 +1,7 @@
 // The backup actions, with their toasts. Cached queries are dropped when the data is replaced.
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
@@ -26,7 +27,11 @@ export function useBackupImport() {
   const pickFile = useAction(backup.previewImport, {
     onMutate: dismissResult,
     onSuccess: (preview) => setResult({ preview }),
-    onError: (error) => setResult({ errorMessage: formatImportError(error, t) }),
+    onError(error) {
+      setResult({ errorMessage: formatImportError(error, t) });
+      // errorMessage can be outside the visible part of the screen.
+      showToast(t('backup.import.refused'), { isError: true });
+    },
   });
   const confirmImport = useAction(() => backup.importBackup(result.preview.backup), {
     onSuccess() {
@@ -38,6 +43,21 @@ export function useBackupImport() {
   });
 
   return { ...result, pickFile, confirmImport, dismissResult };
+}
+
+/** Returns { isRetryPending, retrySync }. A toast reports the result of a retry. */
+export function useSettingsSync() {
+  const { t } = useLocale();
+  const { store, syncSettings } = useServices().settingsSync;
+  const showToast = useToast();
+  const retrySync = useAction(syncSettings, {
+    onSuccess() {
+      const isError = store.getState().isRetryPending;
+      showToast(t(isError ? 'backup.sync.failed' : 'backup.sync.done'), { isError });
+    },
+  });
+
+  return { isRetryPending: useStore(store, (state) => state.isRetryPending), retrySync };
 }
 
 export function useDataDeletion() {

@@ -1,14 +1,13 @@
 // Where the settings are synced, and a retry while the last sync has failed.
-import { useStore } from 'zustand';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { useSettingsSync } from '../../hooks/useBackup';
 import { AppText, Card, ListRow, Notice } from '../common';
 
 export default function SyncStatusCard() {
   const { t } = useLocale();
-  const { adapters, settingsSync } = useServices();
-  const { provider } = adapters.settingsSync;
-  const isRetryPending = useStore(settingsSync.store, (state) => state.isRetryPending);
+  const { provider } = useServices().adapters.settingsSync;
+  const { isRetryPending, retrySync } = useSettingsSync();
 
   return (
     <Card latticeColor="blue">
@@ -25,7 +24,7 @@ export default function SyncStatusCard() {
           color="amber"
           message={t('backup.sync.pending')}
           actionLabel={t('common.retry')}
-          onAction={settingsSync.syncSettings}
+          onAction={retrySync.run}
           testID="sync-pending"
         />
       )}

@@ -36,7 +36,7 @@ export default function AppIconPicker() {
               style={[styles.option, !isSelected && styles.unselected]}
               testID={`setting-iconColor-${iconColor}`}
             >
-              <AppIconImage iconColor={iconColor} size={52} />
+              <AppIconImage iconColor={iconColor} size={48} />
               <AppText
                 variant="label"
                 color={isSelected ? 'accent' : 'onSurfaceVariant'}

@@ -32,7 +32,7 @@ export default function GoalSheet({ name, onClose }) {
   return (
     <Sheet
       title={t(`settings.${name}.title`)}
-      subtitle={t(`settings.${name}.subtitle`)}
+      subtitle={!ramadanGoal && t(`settings.${name}.subtitle`)}
       isDirty={goal !== settings[name]}
       onClose={onClose}
       footer={

@@ -16,7 +16,7 @@ const CREDITS = [
 ];
 
 export default function AboutScreen() {
-  const { t, formatDigits } = useLocale();
+  const { t } = useLocale();
   const { iconColor } = useSettings();
 
   return (
@@ -29,7 +29,8 @@ export default function AboutScreen() {
         <AppText color="onSurfaceVariant" align="center">
           {t('settings.about.message')}
         </AppText>
-        <Chip label={t('settings.about.version', { version: isolateLtr(formatDigits(version)) })} />
+        {/* The Arabic-Indic zero is a dot, so the version keeps its ASCII digits. */}
+        <Chip label={t('settings.about.version', { version: isolateLtr(version) })} />
       </Card>
       <RowGroup title={t('settings.about.credits')}>
         {CREDITS.map(({ name, icon, color }) => (

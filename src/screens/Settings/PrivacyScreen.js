@@ -6,10 +6,12 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 
+// The text of a platform-specific section is under the settingsSync provider, so that neither
+// store's build names the other platform.
 const SECTIONS = [
   { name: 'health', icon: 'heart', color: 'red' },
-  { name: 'phone', icon: 'phone-portrait', color: 'green' },
-  { name: 'widgets', icon: 'watch', color: 'amber' },
+  { name: 'phone', icon: 'phone-portrait', color: 'green', isPlatformSpecific: true },
+  { name: 'widgets', icon: 'grid', color: 'amber', isPlatformSpecific: true },
   { name: 'cloud', icon: 'cloud', color: 'blue' },
   { name: 'maps', icon: 'map', color: 'orange' },
   { name: 'sharing', icon: 'share-social', color: 'purple' },
@@ -22,7 +24,26 @@ export default function PrivacyScreen() {
   const names = {
     storeName: useHealthStoreName(),
     cloudName: t(`backup.sync.${provider}.name`),
+    mapProviderName: t(`settings.privacy.${provider}.mapProviderName`),
   };
+
+  function renderSection({ name, icon, color, isPlatformSpecific }) {
+    const key = isPlatformSpecific
+      ? `settings.privacy.${provider}.${name}`
+      : `settings.privacy.${name}`;
+    return (
+      <Card key={name} style={styles.section} testID={`privacy-${name}`}>
+        <ListRow
+          accessible
+          role="heading"
+          icon={icon}
+          iconColor={color}
+          title={t(`${key}.title`)}
+        />
+        <AppText color="onSurfaceVariant">{t(`${key}.body`, names)}</AppText>
+      </Card>
+    );
+  }
 
   return (
     <Screen header={<StackHeader title={t('settings.privacy.title')} />}>
@@ -35,18 +56,7 @@ export default function PrivacyScreen() {
           {t('settings.privacy.message')}
         </AppText>
       </Card>
-      {SECTIONS.map(({ name, icon, color }) => (
-        <Card key={name} style={styles.section}>
-          <ListRow
-            accessible
-            role="heading"
-            icon={icon}
-            iconColor={color}
-            title={t(`settings.privacy.${name}.title`)}
-          />
-          <AppText color="onSurfaceVariant">{t(`settings.privacy.${name}.body`, names)}</AppText>
-        </Card>
-      ))}
+      {SECTIONS.map(renderSection)}
     </Screen>
   );
 }

@@ -44,6 +44,14 @@ describe('Backup', () => {
     expect(screen.getByText(/^Couldn’t sync/)).toBeVisible();
   });
 
+  test('reports a sync retry that fails again', async () => {
+    await openBackup({ cloudMode: 'failing' });
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('Still can’t sync.')).toBeVisible();
+  });
+
   test('returns to onboarding after "Delete my data"', async () => {
     await openBackup();
 
@@ -52,6 +60,18 @@ describe('Backup', () => {
 
     expect(screen.getByRole('radio', { name: 'العربية' })).toBeChecked();
   });
+});
+
+test.each([
+  ['healthKit', /Android|Google/],
+  ['healthConnect', /iPhone|Apple|iCloud/],
+])('Privacy with %s does not name the other platform', async (provider, otherPlatformPattern) => {
+  await renderApp({ provider });
+
+  await emitUrl('mamsha://privacy');
+
+  expect(screen.getByText(/Map tiles load from/)).toBeVisible();
+  expect(screen.queryAllByText(otherPlatformPattern)).toEqual([]);
 });
 
 describe('links', () => {
