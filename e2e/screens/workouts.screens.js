@@ -1,8 +1,24 @@
-import { createCustomWorkoutRows, createTimedStep } from '../../test/workoutFixtures';
+import {
+  createCustomWorkoutRows,
+  createEnrollmentRows,
+  createTimedStep,
+} from '../../test/workoutFixtures';
 import { advancePreviewClock } from '../support/advancePreviewClock';
 import { captureScreen } from '../support/captureScreen';
 
 const EMPTY_SCENARIO = { name: 'empty-store' };
+const LAST_DAY_SCENARIO = {
+  ...EMPTY_SCENARIO,
+  tableRows: createEnrollmentRows(
+    'ramadan-male',
+    '1-1 1-3 1-5 2-1 2-3 2-5 3-1 3-3 3-5 4-1 4-5'.split(' '),
+  ),
+};
+const LAST_DAY_REP_STEP_COUNT = 4;
+const ONE_STEP_SCENARIO = {
+  ...EMPTY_SCENARIO,
+  tableRows: createCustomWorkoutRows({ steps: [createTimedStep('side-plank', 40)] }),
+};
 const CUSTOM_SHEET = ['workouts-custom', 'custom-workout'];
 // The returning user's custom workout has a long Arabic name. Its second step has repetitions.
 const CUSTOM_PLAYER = [...CUSTOM_SHEET, 'workout-start'];
@@ -13,6 +29,10 @@ async function clickTestIds(page, testIDs) {
   for (const testID of testIDs) {
     await page.getByTestId(testID).filter({ visible: true }).last().click();
   }
+}
+
+function openNewestLog({ page }) {
+  return page.getByTestId('workout-log-row').first().click();
 }
 
 /** Opens the Workouts tab, clicks `testIDs` in order, then calls the optional `finish`. */
@@ -26,7 +46,9 @@ function captureWorkoutScreen(name, testIDs, { scenario, finish } = {}) {
   });
 }
 
-captureWorkoutScreen('workouts-plans', []);
+captureWorkoutScreen('workouts-plans', [], {
+  finish: ({ page }) => page.getByTestId('plan-hero').waitFor(),
+});
 captureWorkoutScreen('workouts-no-plan', [], { scenario: EMPTY_SCENARIO });
 captureWorkoutScreen('workouts-sessions', ['workouts-sessions']);
 captureWorkoutScreen('workouts-preview', ['workouts-sessions', 'workout-full-body-basics']);
@@ -40,8 +62,21 @@ captureWorkoutScreen('workouts-resume', [
   'session-later',
   'workouts-plans',
 ]);
+captureWorkoutScreen('workouts-replace-session', [
+  ...CUSTOM_PLAYER,
+  'header-back',
+  'session-later',
+  'workouts-plans',
+  'plan-hero-start',
+]);
 captureWorkoutScreen('workouts-log', ['open-workout-log']);
-captureWorkoutScreen('workouts-log-delete', ['open-workout-log', 'log-delete']);
+captureWorkoutScreen('workouts-log-session', ['open-workout-log'], { finish: openNewestLog });
+captureWorkoutScreen('workouts-log-delete', ['open-workout-log'], {
+  async finish({ page }) {
+    await openNewestLog({ page });
+    await clickTestIds(page, ['log-delete']);
+  },
+});
 captureWorkoutScreen('workouts-log-empty', ['open-workout-log'], { scenario: EMPTY_SCENARIO });
 captureScreen('workouts-today-card', {
   navigate: async ({ page }) => {
@@ -52,6 +87,12 @@ captureScreen('workouts-today-card', {
 
 captureWorkoutScreen('plan-active', ['plan-hero']);
 captureWorkoutScreen('plan-not-started', ['plan-beginner-male'], { scenario: EMPTY_SCENARIO });
+captureWorkoutScreen('plan-trial-day', ['plan-ramadan-male', 'plan-day-1-1'], {
+  scenario: EMPTY_SCENARIO,
+});
+captureWorkoutScreen('plan-switch', ['plan-beginner-male', 'plan-start'], {
+  scenario: LAST_DAY_SCENARIO,
+});
 captureWorkoutScreen('plan-abandon', ['plan-hero', 'plan-abandon']);
 
 captureWorkoutScreen('library', ['open-library']);
@@ -78,10 +119,7 @@ captureWorkoutScreen('session-reps', REP_STEP);
 captureWorkoutScreen('session-rest', [...REP_STEP, 'session-done']);
 captureWorkoutScreen('session-quit', [...REP_STEP, 'session-done', 'header-back']);
 captureWorkoutScreen('session-side-change', [...CUSTOM_PLAYER, 'session-skip'], {
-  scenario: {
-    ...EMPTY_SCENARIO,
-    tableRows: createCustomWorkoutRows({ steps: [createTimedStep('side-plank', 40)] }),
-  },
+  scenario: ONE_STEP_SCENARIO,
   async finish({ page, preview }) {
     await advancePreviewClock(preview, 16);
     await page.getByTestId('session-side-change').waitFor();
@@ -92,6 +130,20 @@ captureWorkoutScreen('session-summary', PLAN_EXERCISE, {
     await advancePreviewClock(preview, 200);
     await page.getByTestId('session-done').waitFor();
     await clickTestIds(page, ['header-back', 'dialog-confirm']);
+    await page.getByTestId('session-summary').waitFor();
+  },
+});
+captureWorkoutScreen('session-nothing-saved', [...CUSTOM_PLAYER, 'session-skip', 'session-skip'], {
+  scenario: ONE_STEP_SCENARIO,
+});
+captureWorkoutScreen('session-plan-completed', ['plan-hero-start'], {
+  scenario: LAST_DAY_SCENARIO,
+  async finish({ page, preview }) {
+    for (let repStepIndex = 0; repStepIndex < LAST_DAY_REP_STEP_COUNT; repStepIndex += 1) {
+      await advancePreviewClock(preview, 300);
+      await clickTestIds(page, ['session-done']);
+    }
+    await advancePreviewClock(preview, 300);
     await page.getByTestId('session-summary').waitFor();
   },
 });

@@ -48,6 +48,12 @@ export function useBuilderForm(workout, onSubmit) {
         updateSteps((steps) =>
           steps.map((step) => (step.id === id ? { ...step, ...changes } : step)),
         ),
+      duplicateStep(id) {
+        const copyId = uuid.v4();
+        updateSteps((steps) =>
+          steps.flatMap((step) => (step.id === id ? [step, { ...step, id: copyId }] : step)),
+        );
+      },
       moveStep: (fromIndex, toIndex) =>
         updateSteps((steps) => reorderItems(steps, fromIndex, toIndex)),
       removeStep: (id) => updateSteps((steps) => steps.filter((step) => step.id !== id)),

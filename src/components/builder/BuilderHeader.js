@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { parseBuilderValues } from '../../domain/workouts/builderForm';
+import { hasStepError, parseBuilderValues } from '../../domain/workouts/builderForm';
 import { MAX_NAME_LENGTH } from '../../domain/workouts/workoutName';
 import { SectionHeader, TextField } from '../common';
 import { formatWorkoutDuration } from '../workouts/workoutText';
@@ -11,6 +11,7 @@ export default function BuilderHeader({ form, nameError }) {
   const locale = useLocale();
   const { t } = locale;
   const { steps } = parseBuilderValues(form.values);
+  const hasInvalidStep = form.values.steps.some(({ id }) => hasStepError(form.errors, id));
   const errorName = nameError === 'string.max' ? 'nameTooLong' : 'nameRequired';
 
   return (
@@ -27,7 +28,7 @@ export default function BuilderHeader({ form, nameError }) {
       {steps.length > 0 && (
         <SectionHeader
           title={t('workouts.exerciseCount', { count: steps.length })}
-          detail={formatWorkoutDuration(steps, locale)}
+          detail={!hasInvalidStep && formatWorkoutDuration(steps, locale)}
         />
       )}
     </View>

@@ -26,6 +26,7 @@ export default memo(function StepEditor({
   step,
   index,
   isLast,
+  canDuplicate,
   isInvalid,
   amountError,
   restError,
@@ -94,6 +95,7 @@ export default memo(function StepEditor({
           step={step}
           amountError={amountError}
           restError={restError}
+          canDuplicate={canDuplicate}
           moves={moves}
           onMove={applyMove}
           actions={actions}

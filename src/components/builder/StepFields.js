@@ -1,11 +1,19 @@
-// The mode, amount and rest of one builder step, with its move and remove buttons.
+// The mode, amount and rest of one builder step, with its move, duplicate and remove buttons.
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { AMOUNT_RANGES, getDefaultAmount, REST_RANGE } from '../../domain/workouts/steps';
 import { Button, IconButton, Row, SegmentedControl, TextField } from '../common';
 
-export default function StepFields({ step, amountError, restError, moves, onMove, actions }) {
+export default function StepFields({
+  step,
+  amountError,
+  restError,
+  canDuplicate,
+  moves,
+  onMove,
+  actions,
+}) {
   const { t, formatDigits } = useLocale();
   const modeOptions = Object.keys(AMOUNT_RANGES).map((mode) => ({
     value: mode,
@@ -56,6 +64,12 @@ export default function StepFields({ step, amountError, restError, moves, onMove
               onPress={() => onMove(name)}
             />
           ))}
+          <IconButton
+            icon="copy-outline"
+            label={t('workouts.builder.duplicate')}
+            isDisabled={!canDuplicate}
+            onPress={() => actions.duplicateStep(step.id)}
+          />
         </Row>
         <Button
           isCompact

@@ -1,8 +1,10 @@
-// The hero card of a plan: texts and `children` beside its figure, and `action` below both.
+// The hero card of a plan: texts and `children` beside its figure, and `action` below both. On a
+// narrow screen `children` are below the figure too.
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { AppText, Card, Touchable } from '../common';
 import ExerciseStill from '../exercises/ExerciseStill';
@@ -14,6 +16,7 @@ const MAX_FIGURE_SIZE = 168;
 export default function PlanHero({ plan, overline, subtitle, action, onPress, children }) {
   const { language, isRtl } = useLocale();
   const [{ width }, handleLayout] = useLayoutSize({ width: 324 });
+  const isNarrowScreen = useIsNarrowScreen();
   const name = getLocalizedField(plan, 'name', language);
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, label: [overline, name, subtitle].join(', ') };
@@ -32,7 +35,7 @@ export default function PlanHero({ plan, overline, subtitle, action, onPress, ch
               {subtitle}
             </AppText>
           </View>
-          {children}
+          {!isNarrowScreen && children}
         </View>
         <ExerciseStill
           exerciseKey={plan.coverExerciseKey}
@@ -40,6 +43,7 @@ export default function PlanHero({ plan, overline, subtitle, action, onPress, ch
           size={Math.min(MAX_FIGURE_SIZE, width - MIN_TEXT_WIDTH)}
         />
       </Container>
+      {isNarrowScreen && <View style={styles.narrowDetails}>{children}</View>}
       {action}
     </Card>
   );
@@ -48,4 +52,5 @@ export default function PlanHero({ plan, overline, subtitle, action, onPress, ch
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1, gap: spacing.sm },
+  narrowDetails: { gap: spacing.sm },
 });

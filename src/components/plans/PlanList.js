@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
+import { isRamadanSeason } from '../../domain/ramadan/ramadanCalendar';
 import {
   findActiveEnrollment,
   isPlanCompleted,
@@ -9,6 +10,8 @@ import {
 } from '../../domain/workouts/enrollment';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
 import { listPlans } from '../../domain/workouts/plans';
+import { useToday } from '../../hooks/useClock';
+import { useRamadan } from '../../hooks/useRamadan';
 import { useSettings } from '../../hooks/useSettings';
 import { useEnrollmentsQuery } from '../../hooks/useWorkouts';
 import { Button, CardList, Chip, QueryContent, Row, SectionHeader } from '../common';
@@ -72,12 +75,13 @@ export default function PlanList() {
   const { sex } = useSettings();
   const navigation = useNavigation();
   const query = useEnrollmentsQuery();
+  const isRamadan = isRamadanSeason(useRamadan().ramadan, useToday());
   const [isShowingAll, setIsShowingAll] = useState(false);
   const openPlan = (planKey) => navigation.navigate('PlanDetail', { planKey });
 
   const enrollments = query.data ?? [];
   const activeEnrollment = findActiveEnrollment(enrollments);
-  const recommendedPlan = recommendPlan(sex, enrollments);
+  const recommendedPlan = recommendPlan({ sex, enrollments, isRamadan });
   const heroPlanKey = activeEnrollment?.planKey ?? recommendedPlan.key;
   const otherPlans = isShowingAll ? listPlans(sex === 'male' ? 'female' : 'male') : [];
   const plans = [...listPlans(sex), ...otherPlans].filter(({ key }) => key !== heroPlanKey);

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { getCurrentStep, REST_EXTENSION_SEC } from '../../domain/session/stateMachine';
 import { getExerciseName } from '../../domain/workouts/exercises';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { isolateLtr } from '../../i18n/bidi';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Button, Card, Chip, ListRow, Row } from '../common';
 import ThumbnailCard from '../workouts/ThumbnailCard';
 import { formatStepAmount } from '../workouts/workoutText';
@@ -14,6 +14,7 @@ import { formatStepAmount } from '../workouts/workoutText';
 function NextStepCard({ session, onOpenExercise, ...cardProps }) {
   const locale = useLocale();
   const { t, language } = locale;
+  const isNarrowScreen = useIsNarrowScreen();
   const { restSec } = getCurrentStep(session);
   const nextStep = session.workout.steps[session.stepIndex + 1];
 
@@ -30,7 +31,8 @@ function NextStepCard({ session, onOpenExercise, ...cardProps }) {
       thumbnailSize={52}
       overline={t(restSec > 0 ? 'session.nextAfterRest' : 'session.next', { restSec })}
       title={getExerciseName(nextStep.exerciseKey, language)}
-      chip={<Chip label={formatStepAmount(nextStep, locale)} />}
+      chip={!isNarrowScreen && <Chip label={formatStepAmount(nextStep, locale)} />}
+      trailing={null}
       accessibilityHint={formatStepAmount(nextStep, locale)}
       onPress={() => onOpenExercise(nextStep.exerciseKey)}
       {...cardProps}
@@ -39,7 +41,7 @@ function NextStepCard({ session, onOpenExercise, ...cardProps }) {
 }
 
 export default function PhaseActions({ session, onOpenExercise }) {
-  const { t, formatNumber } = useLocale();
+  const { t } = useLocale();
   const { extendRest, skipPhase } = useServices().session;
   const guardProps = useDoubleTapGuard();
 
@@ -60,9 +62,7 @@ export default function PhaseActions({ session, onOpenExercise }) {
     <Row>
       <Button
         variant="secondary"
-        label={t('session.extendRest', {
-          seconds: isolateLtr(`+${formatNumber(REST_EXTENSION_SEC)}`),
-        })}
+        label={t('session.extendRest', { seconds: REST_EXTENSION_SEC })}
         onPress={extendRest}
         style={styles.restButton}
         testID="rest-extend"

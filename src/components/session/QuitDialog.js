@@ -2,8 +2,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
+import { countRequiredSteps } from '../../domain/workouts/enrollment';
+import { findPlanDay } from '../../domain/workouts/plans';
 import { useAction } from '../../hooks/useAction';
 import { Button, ConfirmDialog } from '../common';
+
+function getMessageKey({ workout, completedIndexes }) {
+  if (completedIndexes.length === 0) return 'session.quit.emptyMessage';
+  const isBelowRequired = completedIndexes.length < countRequiredSteps(workout.steps.length);
+  return isBelowRequired && findPlanDay(workout.id)
+    ? 'session.quit.planDayMessage'
+    : 'session.quit.message';
+}
 
 export default function QuitDialog({ session, onCancel }) {
   const { t } = useLocale();
@@ -11,6 +21,7 @@ export default function QuitDialog({ session, onCancel }) {
   const { discardSession, endSession } = useServices().session;
   const discard = useAction(discardSession);
   const completedCount = session.completedIndexes.length;
+  const stepCount = session.workout.steps.length;
   const canSave = completedCount > 0;
 
   return (
@@ -18,9 +29,10 @@ export default function QuitDialog({ session, onCancel }) {
       icon="stop"
       isDestructive={!canSave}
       title={t('session.quit.title')}
-      message={t(canSave ? 'session.quit.message' : 'session.quit.emptyMessage', {
+      message={t(getMessageKey(session), {
         completed: completedCount,
-        total: session.workout.steps.length,
+        total: stepCount,
+        required: countRequiredSteps(stepCount),
       })}
       confirmLabel={t(canSave ? 'session.quit.save' : 'session.quit.discard')}
       cancelLabel={t('session.quit.cancel')}

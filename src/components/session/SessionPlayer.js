@@ -8,6 +8,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentStep, isSessionRunning } from '../../domain/session/stateMachine';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSettings } from '../../hooks/useSettings';
 import { useSessionState } from '../../hooks/useWorkouts';
@@ -41,6 +42,8 @@ export default function SessionPlayer({ session }) {
   const { isSoundEnabled, isVoiceEnabled } = useSettings();
   const [{ height }, handleLayout] = useLayoutSize({ height: COMPACT_HEIGHT });
   const [overlay, setOverlay] = useState(null);
+  // On a narrow screen the workout's name can take three lines from the animation.
+  const isNarrowScreen = useIsNarrowScreen();
   const isCompact = height < COMPACT_HEIGHT;
   const stepCount = session.workout.steps.length;
   const position = t('session.position', { position: session.stepIndex + 1, total: stepCount });
@@ -68,8 +71,8 @@ export default function SessionPlayer({ session }) {
   );
   const header = (
     <StackHeader
-      title={formatWorkoutName(session.workout, locale)}
-      subtitle={position}
+      title={isNarrowScreen ? position : formatWorkoutName(session.workout, locale)}
+      subtitle={!isNarrowScreen && position}
       backIcon="close"
       backLabel={t('session.quit.open')}
       onBack={() => openOverlay('quit')}

@@ -1,21 +1,33 @@
 // The animation of the current or upcoming exercise, with the pause and side indicators.
-import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { addOpacity, radii, spacing } from '../../constants/theme';
 import { PHASE_HUES } from '../../constants/workoutPalette';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getCurrentStep, isSessionRunning } from '../../domain/session/stateMachine';
 import { getExercise } from '../../domain/workouts/exercises';
+import { isAmountPerSide } from '../../domain/workouts/steps';
 import { useSessionState } from '../../hooks/useWorkouts';
 import { AppText, Chip, Icon, Row } from '../common';
 import ExerciseStage from '../workouts/ExerciseStage';
 
 /** Returns how the repetitions of `step` divide between the sides, or null. */
-function getRepSide({ exerciseKey, mode }) {
-  if (mode !== 'reps') return null;
-  const { isOneSided, isAlternating } = getExercise(exerciseKey);
-  if (isOneSided) return 'each';
-  return isAlternating ? 'alternating' : null;
+function getRepSide(step) {
+  if (isAmountPerSide(step)) return 'each';
+  return step.mode === 'reps' && getExercise(step.exerciseKey).isAlternating ? 'alternating' : null;
+}
+
+function PauseOverlay() {
+  const { t } = useLocale();
+  const backgroundColor = addOpacity(useTheme().colors.surface, 0.8);
+
+  return (
+    <View style={[styles.pauseOverlay, { backgroundColor }]}>
+      <AppText variant="title" role="alert" align="center" isFixedSize>
+        {t('session.paused')}
+      </AppText>
+    </View>
+  );
 }
 
 function SideIndicator({ side }) {
@@ -36,7 +48,6 @@ function SideIndicator({ side }) {
 }
 
 export default function SessionStage({ session }) {
-  const { t } = useLocale();
   const step = getCurrentStep(session);
   const side = useSessionState((state) => state.playback?.side) ?? getRepSide(step);
   const isPaused = !isSessionRunning(session);
@@ -49,7 +60,7 @@ export default function SessionStage({ session }) {
       isOtherSide={side === 'change' || side === 'second'}
       style={styles.stage}
     >
-      {isPaused && <Chip icon="pause" color="amber" label={t('session.paused')} />}
+      {isPaused && <PauseOverlay />}
       {side && !isPaused && <SideIndicator side={side} />}
     </ExerciseStage>
   );
@@ -57,6 +68,7 @@ export default function SessionStage({ session }) {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 130, paddingVertical: spacing.sm },
+  pauseOverlay: { position: 'absolute', inset: 0, justifyContent: 'center' },
   banner: {
     alignSelf: 'stretch',
     justifyContent: 'center',

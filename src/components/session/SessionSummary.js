@@ -5,10 +5,12 @@ import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getPlanProgress } from '../../domain/workouts/enrollment';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
-import { AppText, Card, CardHeader, Icon, Notice, StarHero, StatRow } from '../common';
+import ConfettiBurst from '../celebrations/ConfettiBurst';
+import { AppText, Card, CardHeader, Icon, Notice, StarHero } from '../common';
 import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
 import PlanProgressBar from '../plans/PlanProgressBar';
-import { formatWorkoutName } from '../workouts/workoutText';
+import WorkoutLogStats from '../workouts/WorkoutLogStats';
+import { formatLogName } from '../workouts/workoutText';
 
 function getOutcome({ log, stepCount, planResult }) {
   if (planResult?.enrollment.state === 'completed') return 'planCompleted';
@@ -30,42 +32,29 @@ function PlanResultCard({ enrollment, isDayCounted }) {
 
 export default function SessionSummary({ summary }) {
   const locale = useLocale();
-  const { t, formatDuration, formatNumber } = locale;
+  const { t } = locale;
   const { log, stepCount, planResult } = summary;
   const outcome = getOutcome(summary);
   const [icon, color] = outcome === 'planCompleted' ? ['trophy', 'amber'] : ['checkmark', 'accent'];
 
-  const stats = [
-    {
-      icon: 'time',
-      color: 'minutes',
-      value: formatDuration(log.activeSec),
-      label: t('session.summary.duration'),
-    },
-    {
-      value: t('session.summary.stepCount', { completed: log.completedSteps, total: stepCount }),
-      label: t('workouts.stats.exercises'),
-    },
-    { icon: 'flame', color: 'orange', value: formatNumber(log.kcal), label: t('common.kcalUnit') },
-  ];
-
   return (
     <View style={styles.summary} testID="session-summary">
-      <Animated.View entering={ZoomIn}>
+      <Animated.View entering={ZoomIn} style={styles.hero}>
         <StarHero color={color}>
           <Icon name={icon} size={64} color={color} />
         </StarHero>
+        {outcome !== 'partial' && <ConfettiBurst name="goal" />}
       </Animated.View>
       <View style={styles.titles}>
         <AppText variant="title" role="heading" align="center">
           {t(`session.summary.title.${outcome}`)}
         </AppText>
         <AppText color="onSurfaceVariant" align="center">
-          {formatWorkoutName({ id: log.workoutId, name: log.workoutName }, locale)}
+          {formatLogName(log, locale)}
         </AppText>
       </View>
       <Card style={styles.stats}>
-        <StatRow stats={stats} />
+        <WorkoutLogStats log={log} stepCount={stepCount} />
       </Card>
       {planResult && <PlanResultCard {...planResult} />}
       <HealthWriteNotice id={log.id} />
@@ -75,6 +64,7 @@ export default function SessionSummary({ summary }) {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.lg },
+  hero: { alignItems: 'center', justifyContent: 'center' },
   stats: { paddingHorizontal: 0 },
   titles: { marginBottom: spacing.md },
 });

@@ -42,7 +42,12 @@ export default function StepHeading({ session, isCompact, onPress }) {
         </AppText>
         {isExercise && <Icon name="information-circle-outline" color="onSurfaceVariant" />}
       </Row>
-      <AppText variant={isCompact ? 'caption' : 'body'} color="onSurfaceVariant" align="center">
+      <AppText
+        variant={isCompact ? 'caption' : 'body'}
+        weight={isExercise ? 'regular' : 'bold'}
+        color={isExercise ? 'onSurfaceVariant' : 'onSurface'}
+        align="center"
+      >
         {detail}
       </AppText>
     </Touchable>

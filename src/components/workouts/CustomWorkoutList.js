@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocale } from '../../context/LocaleContext';
 import { useCustomWorkoutsQuery } from '../../hooks/useWorkouts';
-import { Button, CardList, EmptyState, Icon, QueryContent } from '../common';
+import { Button, CardList, EmptyState, QueryContent } from '../common';
 import CardListSkeleton from './CardListSkeleton';
 import CustomWorkoutActions from './CustomWorkoutActions';
 import ThumbnailCard from './ThumbnailCard';
@@ -22,10 +22,9 @@ export default function CustomWorkoutList() {
 
   const renderWorkout = ({ item: workout }) => (
     <ThumbnailCard
-      exerciseKey={workout.steps[0].exerciseKey}
+      exerciseKey={workout.coverExerciseKey}
       title={formatWorkoutName(workout, locale)}
       subtitle={formatWorkoutSize(workout.steps, locale)}
-      trailing={<Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}
       onPress={() => setOpenWorkout(workout)}
       testID="custom-workout"
     />

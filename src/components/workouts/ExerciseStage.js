@@ -17,5 +17,5 @@ export default function ExerciseStage({ color = 'accent', style, children, ...an
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: spacing.md, alignItems: 'flex-start' },
+  overlay: { position: 'absolute', inset: 0, padding: spacing.md, alignItems: 'flex-start' },
 });

@@ -2,7 +2,7 @@
 // are the ThumbnailCard props that describe the exercise.
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { BODY_AREAS, getExerciseName } from '../../domain/workouts/exercises';
 import { filterLibrary } from '../../domain/workouts/filterLibrary';
@@ -11,6 +11,7 @@ import {
   CardList,
   ChoiceTile,
   EmptyState,
+  Icon,
   Row,
   SectionHeader,
   TextField,
@@ -18,14 +19,13 @@ import {
 
 const NO_FILTERS = { query: '', bodyArea: null, isJumpingExcluded: false };
 
-function FilterToggle(tileProps) {
+function FilterToggle({ icon, ...tileProps }) {
+  const color = tileProps.isSelected ? 'accent' : 'onSurface';
+
   return (
     <ChoiceTile style={styles.filter} {...tileProps}>
-      <AppText
-        variant="caption"
-        weight="bold"
-        color={tileProps.isSelected ? 'accent' : 'onSurface'}
-      >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText variant="caption" weight="bold" color={color}>
         {tileProps.label}
       </AppText>
     </ChoiceTile>
@@ -72,6 +72,7 @@ export default function LibraryList({ renderExercise }) {
         ))}
         <FilterToggle
           role="checkbox"
+          icon={filters.isJumpingExcluded ? 'checkbox' : 'square-outline'}
           label={t('workouts.requirement.noJumping')}
           isSelected={filters.isJumpingExcluded}
           onPress={() => changeFilters({ isJumpingExcluded: !filters.isJumpingExcluded })}
@@ -103,5 +104,12 @@ export default function LibraryList({ renderExercise }) {
 }
 
 const styles = StyleSheet.create({
-  filter: { flexGrow: 1, paddingVertical: 0, borderRadius: radii.round },
+  filter: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 0,
+    borderRadius: radii.round,
+  },
 });

@@ -1,9 +1,12 @@
 // A pressable card with an exercise's still. `chip` wraps below the texts when they need the width,
-// and `trailing` stays at the end.
+// and `trailing` stays at the end. Without either, the card ends in a chevron.
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { AppText, Card, Row } from '../common';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { AppText, Card, Icon, Row } from '../common';
 import ExerciseThumbnail from './ExerciseThumbnail';
+
+const NARROW_THUMBNAIL_SIZE = 52;
 
 export default function ThumbnailCard({
   exerciseKey,
@@ -13,15 +16,16 @@ export default function ThumbnailCard({
   title,
   subtitle,
   chip,
-  trailing,
+  trailing = !chip && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />,
   style,
   ...cardProps
 }) {
+  const size = useIsNarrowScreen() ? NARROW_THUMBNAIL_SIZE : thumbnailSize;
   const label = [overline, title, subtitle].filter(Boolean).join(', ');
 
   return (
     <Card label={label} style={[styles.card, style]} {...cardProps}>
-      <ExerciseThumbnail exerciseKey={exerciseKey} sex={sex} size={thumbnailSize} />
+      <ExerciseThumbnail exerciseKey={exerciseKey} sex={sex} size={size} />
       <Row isWrapping gap="xs" style={styles.content}>
         <View style={styles.texts}>
           {overline && (

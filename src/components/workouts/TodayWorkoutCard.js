@@ -13,13 +13,11 @@ import { findSingleSession, suggestSessionId } from '../../domain/workouts/singl
 import { useActivityState } from '../../hooks/useActivity';
 import { useCurrentMinute, useToday } from '../../hooks/useClock';
 import { useEnrollmentsQuery, useSessionState } from '../../hooks/useWorkouts';
-import { Icon, SkeletonBlock } from '../common';
+import { SkeletonBlock } from '../common';
 import ThumbnailCard from './ThumbnailCard';
 import UnfinishedSessionCard from './UnfinishedSessionCard';
 import WorkoutSheet from './WorkoutSheet';
 import { formatPlanDay, formatPlanProgress, formatWorkoutSize } from './workoutText';
-
-const CHEVRON = <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />;
 
 function WorkoutOffer({ workout, overline, sheetSubtitle }) {
   const locale = useLocale();
@@ -32,7 +30,6 @@ function WorkoutOffer({ workout, overline, sheetSubtitle }) {
         overline={overline}
         title={workout.name}
         subtitle={formatWorkoutSize(workout.steps, locale)}
-        trailing={CHEVRON}
         onPress={() => setIsSheetOpen(true)}
         testID="today-workout"
       />
@@ -79,7 +76,6 @@ function PlanOffer({ enrollment }) {
       overline={overline}
       title={getLocalizedField(plan, 'name', locale.language)}
       subtitle={formatPlanProgress(progress, locale)}
-      trailing={CHEVRON}
       onPress={() => navigation.navigate('PlanDetail', { planKey: plan.key })}
       testID="today-workout"
     />

@@ -5,6 +5,7 @@ import { getExerciseName } from '../../domain/workouts/exercises';
 import { estimateActiveKcal, estimateDurationMin } from '../../domain/workouts/steps';
 import { useLatestWeightKg } from '../../hooks/useWorkouts';
 import { AppText, Divider, ListRow, Row, SectionHeader, Sheet, StatRow } from '../common';
+import { createStat } from './createStat';
 import DifficultyChip from './DifficultyChip';
 import ExerciseSheet from './ExerciseSheet';
 import ExerciseThumbnail from './ExerciseThumbnail';
@@ -13,33 +14,20 @@ import StartSessionButton from './StartSessionButton';
 import { formatStepAmount, formatWorkoutName } from './workoutText';
 
 function WorkoutEstimates({ steps }) {
-  const { t, formatNumber } = useLocale();
+  const locale = useLocale();
   const weightKg = useLatestWeightKg();
+  const kcalStat = createStat('kcal', estimateActiveKcal(steps, weightKg ?? 0), locale);
+  const stats = [
+    createStat('minutes', estimateDurationMin(steps), locale),
+    createStat('exercises', steps.length, locale),
+    {
+      ...kcalStat,
+      value: weightKg ? kcalStat.value : '–',
+      label: locale.t('common.estimated', { label: kcalStat.label }),
+    },
+  ];
 
-  return (
-    <StatRow
-      stats={[
-        {
-          icon: 'time',
-          color: 'minutes',
-          value: formatNumber(estimateDurationMin(steps)),
-          label: t('workouts.stats.minutes'),
-        },
-        {
-          icon: 'barbell',
-          color: 'accent',
-          value: formatNumber(steps.length),
-          label: t('workouts.stats.exercises'),
-        },
-        {
-          icon: 'flame',
-          color: 'orange',
-          value: weightKg ? formatNumber(estimateActiveKcal(steps, weightKg)) : '–',
-          label: t('common.estimated', { label: t('common.kcalUnit') }),
-        },
-      ]}
-    />
-  );
+  return <StatRow stats={stats} />;
 }
 
 export default function WorkoutSheet({ workout, subtitle, onClose, children }) {
@@ -73,12 +61,14 @@ export default function WorkoutSheet({ workout, subtitle, onClose, children }) {
       <Divider />
       {sections.map((section) => (
         <Fragment key={section.kind}>
-          <SectionHeader
-            title={t(`workouts.section.${section.kind}`)}
-            detail={
-              section.roundCount > 1 && t('workouts.roundCount', { count: section.roundCount })
-            }
-          />
+          {(sections.length > 1 || section.roundCount > 1) && (
+            <SectionHeader
+              title={t(`workouts.section.${section.kind}`)}
+              detail={
+                section.roundCount > 1 && t('workouts.roundCount', { count: section.roundCount })
+              }
+            />
+          )}
           {section.steps.map((step, index) => (
             <ListRow
               key={index}

@@ -1,7 +1,6 @@
 // Texts that several workout screens share. `locale` is the result of useLocale.
 import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
-import { getExercise } from '../../domain/workouts/exercises';
-import { estimateDurationMin } from '../../domain/workouts/steps';
+import { estimateDurationMin, isAmountPerSide } from '../../domain/workouts/steps';
 import { isolateText } from '../../i18n/bidi';
 
 /** A bundled workout follows the language; any other keeps the stored `name`. */
@@ -9,10 +8,13 @@ export function formatWorkoutName({ id, name }, { language }) {
   return findBundledWorkout(id, language)?.name ?? isolateText(name);
 }
 
-export function formatStepAmount({ exerciseKey, mode, amount }, { t }) {
-  const amountText = t(`workouts.amount.${mode}`, { count: amount });
-  const isPerSide = mode === 'reps' && getExercise(exerciseKey).isOneSided;
-  return isPerSide ? t('workouts.amountPerSide', { amount: amountText }) : amountText;
+export function formatLogName({ workoutId, workoutName }, locale) {
+  return formatWorkoutName({ id: workoutId, name: workoutName }, locale);
+}
+
+export function formatStepAmount(step, { t }) {
+  const amountText = t(`workouts.amount.${step.mode}`, { count: step.amount });
+  return isAmountPerSide(step) ? t('workouts.amountPerSide', { amount: amountText }) : amountText;
 }
 
 export function formatWorkoutDuration(steps, { t }) {

@@ -65,9 +65,10 @@ export function isPlanCompleted(planKey, enrollments) {
   return enrollments.some((entry) => entry.planKey === planKey && entry.state === 'completed');
 }
 
-/** Returns the level above the highest completed one, or the advanced plan again. */
-export function recommendPlan(sex, enrollments) {
-  const [beginner, intermediate, advanced] = listPlans(sex);
+/** Outside Ramadan, returns the level above the highest completed one, or the advanced plan again. */
+export function recommendPlan({ sex, enrollments, isRamadan }) {
+  const [beginner, intermediate, advanced, ramadan] = listPlans(sex);
+  if (isRamadan) return ramadan;
   const isCompleted = (plan) => isPlanCompleted(plan.key, enrollments);
   if (isCompleted(intermediate) || isCompleted(advanced)) return advanced;
   return isCompleted(beginner) ? intermediate : beginner;

@@ -32,6 +32,7 @@ export function filterLibrary({ query = '', bodyArea = null, isJumpingExcluded =
   const words = normalizeSpelling(query)
     .replace(STOP_WORD_PATTERN, '')
     .split(/\s+/)
+    .filter(Boolean)
     .map((word) => word.replace(DEFINITE_ARTICLE_PATTERN, '').replace(ENGLISH_PLURAL_PATTERN, ''));
 
   return EXERCISE_LIBRARY.filter((exercise) => {

@@ -24,6 +24,11 @@ export function createStep(exerciseKey, { restSec, amountScale = 1 }) {
   return { exerciseKey, mode, amount: Math.round(scaledAmount / increment) * increment, restSec };
 }
 
+/** A one-sided exercise repeats its repetitions on each side, but divides its time between them. */
+export function isAmountPerSide({ exerciseKey, mode }) {
+  return mode === 'reps' && Boolean(getExercise(exerciseKey).isOneSided);
+}
+
 /** The default repetitions of an exercise take its defaultSec. */
 export function estimateStepSec({ exerciseKey, mode, amount }) {
   return (amount * getDefaultAmount(exerciseKey, 'time')) / getDefaultAmount(exerciseKey, mode);

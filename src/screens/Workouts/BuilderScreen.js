@@ -60,6 +60,7 @@ export default function BuilderScreen({ navigation, route }) {
     const errors = await form.validateForm();
     const invalidIndex = steps.findIndex((step) => hasStepError(errors, step.id));
     if (errors.name) listRef.current?.scrollToOffset({ offset: 0 });
+    else if (errors.steps) listRef.current?.scrollToEnd();
     else if (invalidIndex >= 0) listRef.current?.scrollToIndex({ index: invalidIndex });
   }
 
@@ -68,6 +69,7 @@ export default function BuilderScreen({ navigation, route }) {
       step={step}
       index={index}
       isLast={index === steps.length - 1}
+      canDuplicate={steps.length < MAX_STEP_COUNT}
       isInvalid={hasStepError(form.errors, step.id)}
       amountError={getVisibleError(getStepFieldKey(step.id, 'amount'))}
       restError={getVisibleError(getStepFieldKey(step.id, 'restSec'))}

@@ -1,6 +1,6 @@
 // Every exercise, with search and filters.
 import { useState } from 'react';
-import { Icon, Screen, StackHeader } from '../../components/common';
+import { Screen, StackHeader } from '../../components/common';
 import ExerciseSheet from '../../components/workouts/ExerciseSheet';
 import LibraryList from '../../components/workouts/LibraryList';
 import ThumbnailCard from '../../components/workouts/ThumbnailCard';
@@ -11,11 +11,7 @@ export default function LibraryScreen() {
   const [openExerciseKey, setOpenExerciseKey] = useState(null);
 
   const renderExercise = ({ key }, cardProps) => (
-    <ThumbnailCard
-      {...cardProps}
-      trailing={<Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}
-      onPress={() => setOpenExerciseKey(key)}
-    />
+    <ThumbnailCard {...cardProps} onPress={() => setOpenExerciseKey(key)} />
   );
 
   return (

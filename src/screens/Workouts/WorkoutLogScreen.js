@@ -1,6 +1,6 @@
 // Every saved session, newest first and grouped by month.
 import { groups, sum } from 'd3-array';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -14,9 +14,16 @@ import {
 } from '../../components/common';
 import HealthWriteNotice from '../../components/healthWrites/HealthWriteNotice';
 import CardListSkeleton from '../../components/workouts/CardListSkeleton';
+import { createStat } from '../../components/workouts/createStat';
 import WorkoutLogCard from '../../components/workouts/WorkoutLogCard';
+import WorkoutLogSheet from '../../components/workouts/WorkoutLogSheet';
 import { useLocale } from '../../context/LocaleContext';
-import { useWorkoutLogsQuery } from '../../hooks/useWorkouts';
+import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
+import { toDisplayMinutes } from '../../domain/workouts/steps';
+import { useCustomWorkoutsQuery, useWorkoutLogsQuery } from '../../hooks/useWorkouts';
+
+// The rows that fit below the totals on an 844-point screen.
+const INITIAL_ROW_COUNT = 8;
 
 function listRows(logs = []) {
   return groups(logs, (log) => log.date.slice(0, 7)).flatMap(([month, monthLogs]) => [
@@ -26,23 +33,13 @@ function listRows(logs = []) {
 }
 
 function LogTotals({ logs }) {
-  const { t, formatNumber } = useLocale();
-  const totalMinutes = sum(logs, (log) => log.activeSec) / 60;
+  const locale = useLocale();
+  const totalMin = toDisplayMinutes(sum(logs, (log) => log.activeSec));
   const totalKcal = sum(logs, (log) => log.kcal);
   const stats = [
-    {
-      icon: 'barbell',
-      color: 'accent',
-      value: formatNumber(logs.length),
-      label: t('workouts.stats.sessions'),
-    },
-    {
-      icon: 'time',
-      color: 'minutes',
-      value: formatNumber(totalMinutes),
-      label: t('workouts.stats.minutes'),
-    },
-    { icon: 'flame', color: 'orange', value: formatNumber(totalKcal), label: t('common.kcalUnit') },
+    createStat('sessions', logs.length, locale),
+    createStat('minutes', totalMin, locale),
+    createStat('kcal', totalKcal, locale),
   ];
 
   return (
@@ -56,12 +53,19 @@ function LogTotals({ logs }) {
 }
 
 export default function WorkoutLogScreen({ navigation }) {
-  const { t, formatMonthYear } = useLocale();
+  const { t, language, formatMonthYear } = useLocale();
+  const { data: customWorkouts } = useCustomWorkoutsQuery();
   const query = useWorkoutLogsQuery();
   const rows = useMemo(() => listRows(query.data), [query.data]);
+  const [openLog, setOpenLog] = useState(null);
+  const findWorkout = ({ workoutId }) =>
+    findBundledWorkout(workoutId, language) ?? customWorkouts?.find(({ id }) => id === workoutId);
 
   function renderRow({ item: { log, monthLogs } }) {
-    if (log) return <WorkoutLogCard log={log} />;
+    if (log) {
+      const coverKey = findWorkout(log)?.coverExerciseKey;
+      return <WorkoutLogCard log={log} coverExerciseKey={coverKey} onOpen={setOpenLog} />;
+    }
     return (
       <SectionHeader
         title={formatMonthYear(monthLogs[0].date)}
@@ -91,9 +95,17 @@ export default function WorkoutLogScreen({ navigation }) {
       <CardList
         data={rows}
         renderItem={renderRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
         ListHeaderComponent={rows.length > 0 ? <LogTotals logs={query.data} /> : null}
         ListEmptyComponent={emptyContent}
       />
+      {openLog && (
+        <WorkoutLogSheet
+          log={openLog}
+          workout={findWorkout(openLog)}
+          onClose={() => setOpenLog(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,8 +13,9 @@ async function recordPlanDay(transaction, log, stepCount) {
   const match = findPlanDay(log.workoutId);
   const enrollment = match && (await readActiveEnrollment(transaction));
   if (!enrollment || enrollment.planKey !== match.plan.key) return null;
-  if (log.completedSteps < countRequiredSteps(stepCount))
+  if (log.completedSteps < countRequiredSteps(stepCount)) {
     return { enrollment, isDayCounted: false };
+  }
 
   const updatedEnrollment = completePlanDay(enrollment, match.planDay.dayId, log.date);
   await writePlanEnrollment(transaction, updatedEnrollment);

@@ -1,6 +1,7 @@
 // The haptic, tone and speech of each playback event.
 import { getCurrentStep } from '../../domain/session/stateMachine';
 import { getExerciseName } from '../../domain/workouts/exercises';
+import { isAmountPerSide } from '../../domain/workouts/steps';
 
 export function playSessionCue({ cues, settings }, event, session) {
   if (event === 'countdown') {
@@ -10,10 +11,11 @@ export function playSessionCue({ cues, settings }, event, session) {
   if (event === 'finished' && session.completedIndexes.length === 0) return;
 
   const { t, language } = settings.getLocale();
-  const { exerciseKey, mode, amount } = getCurrentStep(session);
+  const step = getCurrentStep(session);
+  const amount = t(`workouts.amount.${step.mode}`, { count: step.amount });
   const spokenText = t(`session.speech.${event}`, {
-    name: getExerciseName(exerciseKey, language),
-    amount: t(`workouts.amount.${mode}`, { count: amount }),
+    name: getExerciseName(step.exerciseKey, language),
+    amount: isAmountPerSide(step) ? t('workouts.amountPerSide', { amount }) : amount,
   });
   cues.playCue(event === 'finished' ? 'success' : 'transition', spokenText);
 }

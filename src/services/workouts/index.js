@@ -36,9 +36,16 @@ export function createWorkoutService({ adapters, database, lifecycle, settings }
 
   return {
     saveCustomWorkout,
-    listCustomWorkouts: () => listCustomWorkouts(database),
     deleteCustomWorkout: (id) => deleteCustomWorkout(database, id),
     listWorkoutLogs: () => listWorkoutLogs(database),
+
+    async listCustomWorkouts() {
+      const workouts = await listCustomWorkouts(database);
+      return workouts.map((workout) => ({
+        ...workout,
+        coverExerciseKey: workout.steps[0].exerciseKey,
+      }));
+    },
 
     /** Also cancels a pending write. Plan progress and the health store's copy are kept. */
     deleteWorkoutLog: (id) =>

@@ -51,7 +51,12 @@ test.each([
   ['completed', 'beginner-female', 'intermediate-female'],
   ['completed', 'intermediate-female', 'advanced-female'],
 ])('an enrollment %s in %s leads to %s', (state, planKey, expectedKey) => {
-  expect(recommendPlan('female', [{ planKey, state }]).key).toBe(expectedKey);
+  const enrollments = [{ planKey, state }];
+  expect(recommendPlan({ sex: 'female', enrollments }).key).toBe(expectedKey);
+});
+
+test('recommends the Ramadan plan in Ramadan', () => {
+  expect(recommendPlan({ sex: 'male', enrollments: [], isRamadan: true }).key).toBe('ramadan-male');
 });
 
 test('findPlanEnrollment ignores an abandoned enrollment', () => {

@@ -8,8 +8,12 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../../test/renderApp';
-import { createRepStep, createTimedStep } from '../../../../test/workoutFixtures';
-import { renderSessionPlayer } from '../../../../test/workoutSteps';
+import {
+  createEnrollmentRows,
+  createRepStep,
+  createTimedStep,
+} from '../../../../test/workoutFixtures';
+import { renderSessionPlayer, renderWorkoutsTab } from '../../../../test/workoutSteps';
 
 test('starts from a locked Today', async () => {
   await renderApp({ permissions: { health: 'denied' } });
@@ -56,6 +60,16 @@ test('a double tap on Done completes one of two steps that have no rest between 
   await pressControl('Done');
 
   expect(screen.getByText('Exercise 2 of 2')).toBeVisible();
+});
+
+test('quitting a plan day early says how many steps it needs', async () => {
+  await renderWorkoutsTab({ tableRows: createEnrollmentRows('beginner-male') });
+  await pressTestId('plan-hero-start');
+  await advanceClock(40000);
+
+  await pressTestId('header-back');
+
+  expect(screen.getByText('1 of 17 done. A plan day needs 9 to count.')).toBeVisible();
 });
 
 test('quitting without saving returns to the tab with no session to resume', async () => {
