@@ -1,10 +1,11 @@
 // Renders the whole App over fakes.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
+import { DOUBLE_TAP_MS } from '../src/domain/doubleTap';
 import { loadServices } from '../src/services';
 import { createTestDevice } from './createTestDevice';
 
-// An update can start a query, whose result arrives in a later timer.
+// An update can schedule another one in a zero-delay timer.
 const SETTLE_PASS_COUNT = 3;
 
 /** Runs `action`, such as a call on `controls`, and settles the updates that it causes. */
@@ -35,7 +36,10 @@ export function enterText(label, text) {
 }
 
 export async function dismissCelebrations() {
-  while (screen.queryByTestId('celebration-dismiss')) await pressTestId('celebration-dismiss');
+  while (screen.queryByTestId('celebration-dismiss')) {
+    await pressTestId('celebration-dismiss');
+    await advanceClock(DOUBLE_TAP_MS);
+  }
 }
 
 /** Launches App on an existing test device. */

@@ -1,6 +1,5 @@
 // Mocks of the libraries that draw with native code.
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -12,4 +11,3 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => tr
 
 setUpTests();
 configure({ asyncUtilTimeout: 3000 });
-notifyManager.setNotifyFunction((notify) => act(() => notify()));

@@ -1,7 +1,10 @@
 // React Query defaults. All data is on the phone, so nothing waits for a network or retries unasked.
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 60000;
+
+// The default scheduler is setTimeout, which makes each result wait for the next frame on Android.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(logger) {
   return new QueryClient({
