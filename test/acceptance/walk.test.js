@@ -62,7 +62,7 @@ test('drift at rest gives no distance and no pace, and can be discarded', async 
   expect(screen.getByTestId('walk-pace')).toHaveTextContent('–');
 
   await pressControl('Stop');
-  await pressControl('Discard walk');
+  await pressGuardedButton('Discard walk');
   expect(screen.getByRole('button', { name: 'Start walk' })).toBeVisible();
   expect(app.controls.getState().workoutSamples).toEqual([]);
 });

@@ -16,7 +16,7 @@ test('acceptance check 4: a custom workout is created, edited and deleted', asyn
   await pressGuardedButton('Save');
   await pressControl(/Evening.*3 exercises/);
   await pressControl('Delete');
-  await pressControl('Delete workout');
+  await pressGuardedButton('Delete workout');
 
   expect(screen.getByTestId('custom-workouts-empty')).toBeVisible();
 });

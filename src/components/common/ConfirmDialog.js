@@ -1,8 +1,9 @@
 // A question with a confirm and a cancel button. Mount it to show it. `children` go between the two
-// buttons.
+// buttons, which stay in view while a long question scrolls.
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
@@ -22,26 +23,28 @@ export default function ConfirmDialog({
   children,
 }) {
   const { t } = useLocale();
+  const guardProps = useDoubleTapGuard(isDestructive);
 
   return (
     <ModalLayer label={title} onClose={onCancel} style={styles.layer}>
       <Card style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <View style={styles.question}>
-            <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} size={56} />
-            <AppText variant="heading" role="heading" align="center">
-              {title}
-            </AppText>
-            <AppText color="onSurfaceVariant" align="center">
-              {message}
-            </AppText>
-          </View>
+        <ScrollView bounces={false} contentContainerStyle={styles.question}>
+          <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} size={56} />
+          <AppText variant="heading" role="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color="onSurfaceVariant" align="center">
+            {message}
+          </AppText>
+        </ScrollView>
+        <View style={styles.actions}>
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
             isLoading={isLoading}
             onPress={onConfirm}
             testID="dialog-confirm"
+            {...guardProps}
           />
           {children}
           <Button
@@ -50,7 +53,7 @@ export default function ConfirmDialog({
             onPress={onCancel}
             testID="dialog-cancel"
           />
-        </ScrollView>
+        </View>
       </Card>
     </ModalLayer>
   );
@@ -58,7 +61,7 @@ export default function ConfirmDialog({
 
 const styles = StyleSheet.create({
   layer: { justifyContent: 'center', padding: spacing.xl },
-  dialog: { maxHeight: '90%', padding: 0, borderRadius: radii.sheet },
-  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xl },
-  question: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  dialog: { maxHeight: '90%', gap: spacing.lg, borderRadius: radii.sheet },
+  question: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  actions: { gap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 import Animated from 'react-native-reanimated';
 import { useStyles } from '../../context/ThemeContext';
 import { useCelebrationSuspension } from '../../hooks/useCelebrations';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import DirectionRoot from './DirectionRoot';
 import ToastView from './ToastView';
 
@@ -17,6 +18,7 @@ const NestingContext = createContext(null);
 
 function Layer({ isCovered, onClose, style, children }) {
   const styles = useStyles(createStyles);
+  const guardProps = useDoubleTapGuard();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -25,7 +27,13 @@ function Layer({ isCovered, onClose, style, children }) {
       onAccessibilityEscape={() => onClose()}
       style={[StyleSheet.absoluteFill, FADE_IN_STYLE]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={styles.scrim}
+        {...guardProps}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <View style={[styles.content, style]}>{children}</View>
       </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { BACKUP_SCENARIO } from '../../../../test/backupScenario';
+import { pressGuardedButton } from '../../../../test/pressGuardedButton';
 import { performAction, pressControl, pressTestId, renderApp } from '../../../../test/renderApp';
 
 async function openBackup(scenario) {
@@ -56,9 +57,17 @@ describe('Backup', () => {
     await openBackup();
 
     await pressControl(/^Delete my data/);
-    await pressControl('Delete everything');
+    await pressGuardedButton('Delete everything');
 
     expect(screen.getByRole('radio', { name: 'العربية' })).toBeChecked();
+  });
+
+  test('a double tap on "Delete my data" does not confirm the deletion', async () => {
+    await openBackup();
+
+    await pressControl(/^Delete my data/);
+
+    expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
 });
 

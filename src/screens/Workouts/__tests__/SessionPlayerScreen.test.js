@@ -76,7 +76,7 @@ test('quitting without saving returns to the tab with no session to resume', asy
   await renderSessionPlayer();
 
   await pressControl('Quit workout');
-  await pressControl('Quit without saving');
+  await pressGuardedButton('Quit without saving');
 
   expect(screen.getByTestId('custom-workout')).toBeVisible();
   expect(screen.queryByTestId('resume-session')).toBeNull();

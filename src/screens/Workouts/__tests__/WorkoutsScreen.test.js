@@ -52,7 +52,7 @@ describe('plans', () => {
 
     await pressTestId('plan-hero');
     await pressTestId('plan-abandon');
-    await pressTestId('dialog-confirm');
+    await pressGuardedButton('Leave plan');
 
     expect(screen.getByText('Start plan')).toBeVisible();
   });
