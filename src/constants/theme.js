@@ -91,7 +91,9 @@ export function addOpacity(color, opacity) {
 
 /** Returns a hue's 12% fill and 30% border. */
 export function getTintStyle(color) {
-  return { backgroundColor: addOpacity(color, 0.12), borderColor: addOpacity(color, 0.3) };
+  // The light amber is brown for text contrast, so its tint uses the saturated amber of the ring.
+  const hue = color === LIGHT_PALETTE.amber ? LIGHT_RING_GRADIENTS.amber[0] : color;
+  return { backgroundColor: addOpacity(hue, 0.12), borderColor: addOpacity(hue, 0.3) };
 }
 
 /** Adds two semantic colours: `accent` follows iconColor and `minutes` stays distinct from it. */

@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
-  const indicatorColor = isDark ? colors.surfaceVariant : colors.surface;
+  const indicatorColor = isDark ? addOpacity(colors.onSurfaceVariant, 0.22) : colors.surface;
 
   return (
     <View role="tablist" style={styles.track}>

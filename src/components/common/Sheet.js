@@ -80,7 +80,7 @@ export default function Sheet({
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: footerHeight }]}>
-              <Row>
+              <Row style={styles.header}>
                 <View style={styles.titles}>
                   <AppText variant="heading" role="heading">
                     {title}
@@ -125,7 +125,8 @@ const createStyles = (colors) =>
       opacity: 0.4,
     },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-    titles: { flex: 1 },
+    header: { alignItems: 'flex-start' },
+    titles: { flex: 1, alignSelf: 'center' },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,

@@ -31,7 +31,7 @@ export default function StatRow({ stats }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignSelf: 'stretch' },
-    column: { flex: 1, paddingHorizontal: spacing.xxs },
+    column: { flex: 1, paddingHorizontal: spacing.xs },
     divided: { borderStartWidth: 1, borderColor: colors.outline },
     valueLine: { justifyContent: 'center' },
   });
