@@ -1,6 +1,6 @@
 // A bar chart with tap to inspect.
 import { max } from 'd3-array';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Rect } from 'react-native-svg';
 import { radii } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -57,28 +57,28 @@ export default function BarChart({
     });
   }
 
+  function renderColumns() {
+    return bars.map((bar, index) => (
+      <Touchable
+        key={index}
+        label={bar.label}
+        onPress={() => onSelect(index === selectedIndex ? null : index)}
+        style={styles.column}
+      />
+    ));
+  }
+
   return (
     <ChartFrame
       domain={[0, maxValue]}
       timeLabels={timeLabels}
       renderPlot={renderBars}
+      renderOverlay={renderColumns}
       {...frameProps}
-    >
-      <View style={styles.columns}>
-        {bars.map((bar, index) => (
-          <Touchable
-            key={index}
-            label={bar.label}
-            onPress={() => onSelect(index === selectedIndex ? null : index)}
-            style={styles.column}
-          />
-        ))}
-      </View>
-    </ChartFrame>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
   column: { flex: 1 },
 });

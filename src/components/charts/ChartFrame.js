@@ -1,7 +1,8 @@
 // The axes, grid and reference line that all charts share. A horizontal `position` runs from 0 at
 // the start edge to 1 at the end edge, so time mirrors in Arabic while text does not.
+import { max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { spacing, typography } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -11,8 +12,10 @@ import { AppText } from '../common';
 
 const TICK_COUNT = 3;
 const LABEL_HEIGHT = typography.label.lineHeight;
-const VALUE_AXIS_WIDTH = 44;
+const LABEL_CHARACTER_WIDTH = 7;
 const TIME_LABEL_WIDTH = 72;
+// The screen's gutter, and a card's border and padding, on both sides.
+const CARD_INSETS_WIDTH = 2 * (spacing.lg + 1 + spacing.lg);
 
 function AxisLabel(textProps) {
   return (
@@ -39,7 +42,7 @@ function getTimeLabelLayout(position, plotWidth) {
  * - timeLabels: [{ position, label }].
  * - summary: what a screen reader says for the drawing.
  * - renderPlot({ scaleX, scaleY, width }): returns SVG elements; scaleX takes a position.
- * - children: views laid over the plot, for touch handling.
+ * - renderOverlay({ width }): returns the views that handle touches on the plot.
  */
 export default function ChartFrame({
   height = 160,
@@ -49,41 +52,36 @@ export default function ChartFrame({
   timeLabels,
   summary,
   renderPlot,
-  children,
+  renderOverlay,
 }) {
   const { colors } = useTheme();
   const { isRtl, formatNumber } = useLocale();
-  const [{ width }, handleLayout] = useLayoutSize({ width: 200 });
-
-  const scaleX = scaleLinear([0, 1], isRtl ? [width, 0] : [0, width]);
   const scaleY = scaleLinear(domain, [height - LABEL_HEIGHT / 2, LABEL_HEIGHT / 2]).nice(
     TICK_COUNT,
   );
-  const ticks = scaleY.ticks(TICK_COUNT);
+  const ticks = scaleY
+    .ticks(TICK_COUNT)
+    .map((value) => ({ y: scaleY(value), label: (formatTick ?? formatNumber)(value) }));
+
+  const axisWidth = max(ticks, ({ label }) => label.length) * LABEL_CHARACTER_WIDTH + spacing.sm;
+  const estimatedWidth = useWindowDimensions().width - CARD_INSETS_WIDTH - axisWidth;
+  const [{ width }, handleLayout] = useLayoutSize({ width: estimatedWidth });
+  const scaleX = scaleLinear([0, 1], isRtl ? [width, 0] : [0, width]);
 
   return (
     <View style={styles.frame}>
-      <View aria-hidden style={styles.valueAxis}>
-        {ticks.map((tick) => (
-          <AxisLabel
-            key={tick}
-            style={[styles.valueLabel, { top: scaleY(tick) - LABEL_HEIGHT / 2 }]}
-          >
-            {(formatTick ?? formatNumber)(tick)}
+      <View aria-hidden style={{ width: axisWidth }}>
+        {ticks.map(({ y, label }) => (
+          <AxisLabel key={y} style={[styles.valueLabel, { top: y - LABEL_HEIGHT / 2 }]}>
+            {label}
           </AxisLabel>
         ))}
       </View>
       <View style={styles.plot} onLayout={handleLayout}>
         <View accessible role="img" aria-label={summary}>
           <Svg width={width} height={height}>
-            {ticks.map((tick) => (
-              <Line
-                key={tick}
-                x2={width}
-                y1={scaleY(tick)}
-                y2={scaleY(tick)}
-                stroke={colors.outline}
-              />
+            {ticks.map(({ y }) => (
+              <Line key={y} x2={width} y1={y} y2={y} stroke={colors.outline} />
             ))}
             {referenceValue !== undefined && (
               <Line
@@ -107,7 +105,7 @@ export default function ChartFrame({
             );
           })}
         </View>
-        {children}
+        <View style={styles.overlay}>{renderOverlay({ width })}</View>
       </View>
     </View>
   );
@@ -115,9 +113,9 @@ export default function ChartFrame({
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row' },
-  valueAxis: { width: VALUE_AXIS_WIDTH },
-  valueLabel: { position: 'absolute', width: VALUE_AXIS_WIDTH },
+  valueLabel: { position: 'absolute', width: '100%' },
   plot: { flex: 1 },
+  overlay: { position: 'absolute', inset: 0, flexDirection: 'row' },
   timeAxis: { height: LABEL_HEIGHT, marginTop: -spacing.xxs },
   timeLabel: { position: 'absolute', width: TIME_LABEL_WIDTH },
 });

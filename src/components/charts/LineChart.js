@@ -1,14 +1,12 @@
 // A line chart over dates. A tap or a horizontal drag inspects the nearest point.
 import { extent, least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line } from 'react-native-svg';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useDateLabels } from '../../hooks/useDateLabels';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import ChartFrame from './ChartFrame';
+import InspectionArea from './InspectionArea';
 import LineSeries from './LineSeries';
 
 const MARKER_RADIUS = 5.5;
@@ -21,6 +19,15 @@ function calculateValueDomain(values, minSpan) {
   const [minValue, maxValue] = extent(values);
   const padding = Math.max(0, minSpan - (maxValue - minValue)) / 2;
   return [minValue - padding, maxValue + padding];
+}
+
+// Date.parse reads a date as UTC midnight, which spaces dates evenly across daylight saving.
+function createDateScale({ startDate, endDate }, width, isRtl) {
+  const scaleTime = scaleLinear(
+    [Date.parse(startDate), Date.parse(endDate)],
+    isRtl ? [width - EDGE_INSET, EDGE_INSET] : [EDGE_INSET, width - EDGE_INSET],
+  );
+  return (date) => scaleTime(Date.parse(date));
 }
 
 /**
@@ -46,39 +53,33 @@ export default function LineChart({
   const { colors } = useTheme();
   const { isRtl } = useLocale();
   const { listAxisLabels } = useDateLabels();
-  const [{ width }, handleLayout] = useLayoutSize({ width: 200 });
 
-  // Date.parse reads a date as UTC midnight, which spaces dates evenly across daylight saving.
-  const scaleTime = scaleLinear(
-    [Date.parse(range.startDate), Date.parse(range.endDate)],
-    isRtl ? [width - EDGE_INSET, EDGE_INSET] : [EDGE_INSET, width - EDGE_INSET],
-  );
-  const getDateX = (date) => scaleTime(Date.parse(date));
   const values = series.flatMap(({ points }) => points.map(({ value }) => value));
   const inspectablePoints = series[0].points.filter(({ value }) => value !== null);
   const selectedPoint = inspectablePoints.find(({ date }) => date === selectedDate);
   const markedPoint = selectedPoint ?? inspectablePoints.at(-1);
 
-  function findNearestDate(x) {
-    return least(inspectablePoints, ({ date }) => Math.abs(getDateX(date) - x)).date;
+  function renderInspectionArea({ width }) {
+    const getDateX = createDateScale(range, width, isRtl);
+    const findNearestDate = (x) =>
+      least(inspectablePoints, ({ date }) => Math.abs(getDateX(date) - x)).date;
+
+    function handleTap({ x }) {
+      const date = findNearestDate(x);
+      onSelect(date === selectedDate ? null : date);
+    }
+
+    return (
+      <InspectionArea
+        onTap={handleTap}
+        onDrag={({ x }) => onSelect(findNearestDate(x))}
+        testID={testID}
+      />
+    );
   }
 
-  function handleTap({ x }) {
-    const date = findNearestDate(x);
-    onSelect(date === selectedDate ? null : date);
-  }
-
-  function handleDrag({ x }) {
-    onSelect(findNearestDate(x));
-  }
-
-  // The drag fails on vertical movement, so that the screen still scrolls.
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-8, 8]).failOffsetY([-12, 12]).onUpdate(handleDrag),
-    Gesture.Tap().runOnJS(true).maxDistance(12).withTestId(`${testID}-tap`).onEnd(handleTap),
-  );
-
-  function renderPlot({ scaleY }) {
+  function renderPlot({ scaleY, width }) {
+    const getDateX = createDateScale(range, width, isRtl);
     const [baselineY, topY] = scaleY.range();
     const markerX = getDateX(markedPoint.date);
     return (
@@ -120,20 +121,8 @@ export default function LineChart({
       domain={calculateValueDomain([...values, frameProps.referenceValue], minValueSpan)}
       timeLabels={listAxisLabels(range)}
       renderPlot={renderPlot}
+      renderOverlay={renderInspectionArea}
       {...frameProps}
-    >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          onLayout={handleLayout}
-          testID={testID}
-          style={styles.touchArea}
-        />
-      </GestureDetector>
-    </ChartFrame>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  touchArea: { position: 'absolute', inset: 0 },
-});

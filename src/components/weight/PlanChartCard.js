@@ -13,10 +13,10 @@ import {
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeightFormatters } from '../../hooks/useWeight';
+import ChartLegend from '../charts/ChartLegend';
 import LineChart from '../charts/LineChart';
 import { Card, Chip } from '../common';
 import ChartReadout from '../health/ChartReadout';
-import ChartLegend from './ChartLegend';
 import TargetProgress from './TargetProgress';
 
 const COMPARISON_COLORS = { ahead: 'green', onTrack: 'cyan', behind: 'amber' };

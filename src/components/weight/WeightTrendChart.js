@@ -8,11 +8,11 @@ import { useToday } from '../../hooks/useClock';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeightFormatters } from '../../hooks/useWeight';
+import ChartLegend from '../charts/ChartLegend';
 import LineChart from '../charts/LineChart';
 import { AppText } from '../common';
 import ChartReadout from '../health/ChartReadout';
 import EmptyPeriodState from '../health/EmptyPeriodState';
-import ChartLegend from './ChartLegend';
 import WeightChangeChip from './WeightChangeChip';
 
 export default function WeightTrendChart({

@@ -1,4 +1,4 @@
-// Names the series of a weight chart. An item is { label, color, shape: 'dot', 'line' or 'dashes' }.
+// Names the series of a chart. An item is { label, color, shape: 'dot', 'line' or 'dashes' }.
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
