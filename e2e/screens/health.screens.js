@@ -55,7 +55,7 @@ const PLAN_STEPS = ['open-weight', 'open-weight-plan'];
 captureHealthScreen('health', RETURNING_USER, []);
 captureHealthScreen('health-sleep', RETURNING_USER, [scrollTo('sleep-card')]);
 captureHealthScreen('health-periods', RETURNING_USER, [
-  'sleep-period-month',
+  'sleep-period-30',
   'heart-rate-period-90',
   'heart-rate-chart',
   scrollTo('heart-rate-card'),

@@ -10,8 +10,6 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import MiniRing from '../charts/MiniRing';
 import { AppText, Button, Card, Icon, InstructionList } from '../common';
 
-const INSTRUCTION_NUMBERS = [1, 2, 3];
-
 function LockedRings() {
   const scale = useIsNarrowScreen() ? 0.55 : 1;
 
@@ -24,7 +22,8 @@ function LockedRings() {
   );
 }
 
-export default function HealthAccessCard({ testID }) {
+/** `permissionTexts` is { title, message, instruction }, for a screen that is not about steps. */
+export default function HealthAccessCard({ permissionTexts, testID }) {
   const { t } = useLocale();
   const { activity, adapters } = useServices();
   const storeName = useHealthStoreName();
@@ -38,23 +37,31 @@ export default function HealthAccessCard({ testID }) {
     }[accessState],
   );
   const refresh = useAction(activity.refreshActivity);
+  const { title, message, instruction } = {
+    title: t(`healthAccess.${accessState}.title`, { storeName }),
+    message: t(`healthAccess.${accessState}.message`, { storeName }),
+    instruction: t('healthAccess.instructions.enableSteps'),
+    ...(accessState !== 'providerMissing' && permissionTexts),
+  };
 
   return (
     <Card latticeColor="accent" testID={testID}>
       <View style={styles.explanation}>
         <LockedRings />
         <AppText variant="heading" role="heading" align="center">
-          {t(`healthAccess.${accessState}.title`, { storeName })}
+          {title}
         </AppText>
         <AppText color="onSurfaceVariant" align="center">
-          {t(`healthAccess.${accessState}.message`, { storeName })}
+          {message}
         </AppText>
       </View>
       {accessState === 'denied' && (
         <InstructionList
-          instructions={INSTRUCTION_NUMBERS.map((number) =>
-            t(`healthAccess.instructions.${provider}.${number}`),
-          )}
+          instructions={[
+            t(`healthAccess.instructions.${provider}.openSettings`),
+            t(`healthAccess.instructions.${provider}.selectApp`),
+            instruction,
+          ]}
         />
       )}
       <View style={styles.actions}>

@@ -30,11 +30,13 @@ export default function MedalShape({ path, size, metal, enamel, isMatte = false,
           {renderGradient(`${id}rim`, metal)}
           {renderGradient(`${id}bevel`, [...metal].reverse())}
           {renderGradient(`${id}enamel`, enamel)}
-          <LinearGradient id={`${id}gloss`} x1={0.2} y1={0} x2={0.7} y2={1}>
-            <Stop offset={0} stopColor={MEDAL_HIGHLIGHT} stopOpacity={0.26} />
-            <Stop offset={0.46} stopColor={MEDAL_HIGHLIGHT} stopOpacity={0.1} />
-            <Stop offset={0.465} stopColor={MEDAL_HIGHLIGHT} stopOpacity={0} />
-          </LinearGradient>
+          {!isMatte && (
+            <LinearGradient id={`${id}gloss`} x1={0.2} y1={0} x2={0.7} y2={1}>
+              <Stop offset={0} stopColor={MEDAL_HIGHLIGHT} stopOpacity={0.26} />
+              <Stop offset={0.46} stopColor={MEDAL_HIGHLIGHT} stopOpacity={0.1} />
+              <Stop offset={0.465} stopColor={MEDAL_HIGHLIGHT} stopOpacity={0} />
+            </LinearGradient>
+          )}
         </Defs>
         <Path
           d={path}

@@ -6,8 +6,9 @@ import { calculateAverageBpm, hasHeartRate } from '../../domain/health/heartRate
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useHeartRateDays } from '../../hooks/useHealth';
 import LineChart from '../charts/LineChart';
-import { Chip, SegmentedControl } from '../common';
+import { Chip } from '../common';
 import ChartReadout from './ChartReadout';
+import DayCountControl from './DayCountControl';
 import EmptyPeriodState from './EmptyPeriodState';
 import MetricCard from './MetricCard';
 import MetricContent from './MetricContent';
@@ -58,14 +59,8 @@ function HeartRateChart({ days }) {
 }
 
 export default function HeartRateCard() {
-  const { t } = useLocale();
   const query = useHeartRateDays();
   const [dayCount, setDayCount] = useState(30);
-  const options = DAY_COUNTS.map((count) => ({
-    value: count,
-    label: t('common.days', { count }),
-    testID: `heart-rate-period-${count}`,
-  }));
 
   return (
     <MetricCard metric="heartRate" testID="heart-rate-card">
@@ -73,7 +68,12 @@ export default function HeartRateCard() {
         {(days) =>
           days.some(hasHeartRate) ? (
             <>
-              <SegmentedControl options={options} value={dayCount} onChange={setDayCount} />
+              <DayCountControl
+                dayCounts={DAY_COUNTS}
+                value={dayCount}
+                onChange={setDayCount}
+                testID="heart-rate-period"
+              />
               <HeartRateChart key={dayCount} days={days.slice(-dayCount)} />
             </>
           ) : (

@@ -1,15 +1,16 @@
-// The locked state of the health screens. HealthAccessCard names only steps, so a notice adds the rest.
+// The locked state of the health screens, which names their data types instead of steps.
 import { useLocale } from '../../context/LocaleContext';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import HealthAccessCard from '../activity/HealthAccessCard';
-import { Notice } from '../common';
 
 export default function LockedHealthState({ testID }) {
   const { t } = useLocale();
+  const storeName = useHealthStoreName();
+  const permissionTexts = {
+    title: t('health.locked.title'),
+    message: t('health.locked.message', { storeName }),
+    instruction: t('health.locked.instruction'),
+  };
 
-  return (
-    <>
-      <HealthAccessCard testID={testID} />
-      <Notice message={t('health.lockedNotice')} />
-    </>
-  );
+  return <HealthAccessCard permissionTexts={permissionTexts} testID={testID} />;
 }

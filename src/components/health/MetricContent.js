@@ -5,7 +5,8 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useSampleRefresh } from '../../hooks/useHealth';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
-import { EmptyState, ErrorState, LoadingState, Notice, SkeletonBlock } from '../common';
+import { LoadingState, Notice, SkeletonBlock } from '../common';
+import MetricState from './MetricState';
 
 export default function MetricContent({ metric, query, children }) {
   const { t } = useLocale();
@@ -24,22 +25,23 @@ export default function MetricContent({ metric, query, children }) {
   }
   if (query.data === undefined) {
     return (
-      <ErrorState
+      <MetricState
+        icon="alert-circle"
+        color="red"
         title={t(`health.${metric}.error`)}
         message={t('health.errorMessage', { storeName })}
-        onRetry={restartRead}
+        actions={[{ label: t('common.retry'), onPress: restartRead }]}
       />
     );
   }
   if (query.data === null) {
     return (
-      <EmptyState
+      <MetricState
         icon="lock-closed"
         color={HEALTH_METRICS[metric].color}
         title={t('health.permissionTitle')}
         message={t(`health.${metric}.permission`, { storeName })}
-        actionLabel={t('common.openSettings')}
-        onAction={openSettings.run}
+        actions={[{ label: t('common.openSettings'), onPress: openSettings.run }]}
       />
     );
   }

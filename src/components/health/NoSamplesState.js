@@ -1,13 +1,12 @@
 // Says which device records `metric`. It links to the settings because HealthKit reports a denied
 // read as an empty one.
-import { StyleSheet, View } from 'react-native';
 import { HEALTH_METRICS } from '../../constants/healthMetrics';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useSampleRefresh } from '../../hooks/useHealth';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
-import { Button, EmptyState, Row } from '../common';
+import MetricState from './MetricState';
 
 export default function NoSamplesState({ metric }) {
   const { t } = useLocale();
@@ -16,32 +15,15 @@ export default function NoSamplesState({ metric }) {
   const refresh = useAction(useSampleRefresh(metric).refreshSamples);
 
   return (
-    <View>
-      <EmptyState
-        icon={metric === 'sleep' ? 'bed-outline' : 'watch-outline'}
-        color={HEALTH_METRICS[metric].color}
-        title={t(`health.${metric}.emptyTitle`)}
-        message={t(`health.${metric}.emptyMessage`, { storeName })}
-      />
-      <Row isWrapping style={styles.actions}>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('healthAccess.openHealthSettings')}
-          onPress={openSettings.run}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('common.retry')}
-          isLoading={refresh.isPending}
-          onPress={refresh.run}
-        />
-      </Row>
-    </View>
+    <MetricState
+      icon={metric === 'sleep' ? 'bed-outline' : 'watch-outline'}
+      color={HEALTH_METRICS[metric].color}
+      title={t(`health.${metric}.emptyTitle`)}
+      message={t(`health.${metric}.emptyMessage`, { storeName })}
+      actions={[
+        { label: t('healthAccess.openHealthSettings'), onPress: openSettings.run },
+        { label: t('common.retry'), onPress: refresh.run, isLoading: refresh.isPending },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { justifyContent: 'center' },
-});

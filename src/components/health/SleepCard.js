@@ -1,25 +1,18 @@
 // Sleep per night over a week or a month.
 import { useState } from 'react';
-import { useLocale } from '../../context/LocaleContext';
 import { isRecordedNight } from '../../domain/health/sleep';
 import { useSleepNights } from '../../hooks/useHealth';
-import { SegmentedControl } from '../common';
+import DayCountControl from './DayCountControl';
 import MetricCard from './MetricCard';
 import MetricContent from './MetricContent';
 import NoSamplesState from './NoSamplesState';
 import SleepChart from './SleepChart';
 
-const NIGHT_COUNTS = { week: 7, month: 30 };
+const NIGHT_COUNTS = [7, 30];
 
 export default function SleepCard() {
-  const { t } = useLocale();
   const query = useSleepNights();
-  const [period, setPeriod] = useState('week');
-  const options = Object.keys(NIGHT_COUNTS).map((value) => ({
-    value,
-    label: t(`health.sleep.periods.${value}`),
-    testID: `sleep-period-${value}`,
-  }));
+  const [nightCount, setNightCount] = useState(7);
 
   return (
     <MetricCard metric="sleep" testID="sleep-card">
@@ -27,8 +20,13 @@ export default function SleepCard() {
         {(nights) =>
           nights.some(isRecordedNight) ? (
             <>
-              <SegmentedControl options={options} value={period} onChange={setPeriod} />
-              <SleepChart key={period} nights={nights.slice(-NIGHT_COUNTS[period])} />
+              <DayCountControl
+                dayCounts={NIGHT_COUNTS}
+                value={nightCount}
+                onChange={setNightCount}
+                testID="sleep-period"
+              />
+              <SleepChart key={nightCount} nights={nights.slice(-nightCount)} />
             </>
           ) : (
             <NoSamplesState metric="sleep" />

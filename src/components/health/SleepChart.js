@@ -1,21 +1,19 @@
 // Hours of sleep per night against the 6-hour line, with naps apart from the bars.
 import { mean, sum } from 'd3-array';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getWeekday } from '../../domain/dates';
 import { isRecordedNight, isShortNight, SHORT_NIGHT_MINUTES } from '../../domain/health/sleep';
 import { useDateLabels } from '../../hooks/useDateLabels';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import BarChart from '../charts/BarChart';
+import ChartLegend from '../charts/ChartLegend';
 import { Chip, Divider, StatRow } from '../common';
 import ChartReadout from './ChartReadout';
 import EmptyPeriodState from './EmptyPeriodState';
 
 const WEEK_NIGHT_COUNT = 7;
 const MONTH_AXIS_INDEXES = [3, 14, 25];
-const MIN_WIDTH_FOR_WEEKDAY_NAMES = 290;
 
 function formatSleepDuration(t, durationMinutes) {
   const totalMinutes = Math.round(durationMinutes);
@@ -58,8 +56,7 @@ function NightReadout({ night }) {
 export default function SleepChart({ nights }) {
   const { t, formatDayMonth, formatDigits, formatWeekday } = useLocale();
   const [selectedIndex, setSelectedIndex] = useState(null);
-  const [{ width }, handleLayout] = useLayoutSize({ width: MIN_WIDTH_FOR_WEEKDAY_NAMES });
-  const weekdayWidth = width < MIN_WIDTH_FOR_WEEKDAY_NAMES ? 'narrow' : 'abbreviated';
+  const weekdayWidth = useIsNarrowScreen() ? 'narrow' : 'abbreviated';
   const recordedNights = nights.filter(isRecordedNight);
   if (recordedNights.length === 0) return <EmptyPeriodState metric="sleep" />;
 
@@ -80,7 +77,7 @@ export default function SleepChart({ nights }) {
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.chart}>
+    <>
       <NightReadout night={nights[selectedIndex] ?? recordedNights.at(-1)} />
       <BarChart
         height={132}
@@ -105,12 +102,17 @@ export default function SleepChart({ nights }) {
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
+      <ChartLegend
+        items={[
+          {
+            label: formatDigits(t('health.sleep.legend')),
+            color: 'onSurfaceVariant',
+            shape: 'dashes',
+          },
+        ]}
+      />
       <Divider />
       <StatRow stats={stats} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { gap: spacing.md },
-});

@@ -1,29 +1,28 @@
 // The smart notes that apply now, each with the user's figures and one suggestion.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HEALTH_METRICS } from '../../constants/healthMetrics';
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useSmartNotes } from '../../hooks/useHealth';
-import { AppText, Card, IconTile, LoadingState, SkeletonBlock } from '../common';
+import { AppText, Card, IconTile, LoadingState, Row, SkeletonBlock } from '../common';
+
+const ICON_TILE_SIZE = 32;
 
 function NoteCard({ icon, color, title, message, footnote, testID }) {
   return (
     <Card accessible testID={testID} style={styles.card}>
-      <IconTile icon={icon} color={color} />
-      <View style={styles.texts}>
-        <AppText variant="cardTitle">{title}</AppText>
-        <AppText color="onSurfaceVariant">{message}</AppText>
-        {footnote && (
-          <AppText
-            variant="label"
-            weight="regular"
-            color="onSurfaceVariant"
-            style={styles.footnote}
-          >
-            {footnote}
-          </AppText>
-        )}
-      </View>
+      <Row gap="md">
+        <IconTile icon={icon} color={color} size={ICON_TILE_SIZE} />
+        <AppText variant="cardTitle" style={styles.title}>
+          {title}
+        </AppText>
+      </Row>
+      <AppText color="onSurfaceVariant">{message}</AppText>
+      {footnote && (
+        <AppText variant="label" weight="regular" color="onSurfaceVariant">
+          {footnote}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -49,12 +48,12 @@ export default function SmartNotes() {
     return (
       <LoadingState>
         <Card style={styles.card}>
-          <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} radius="tile" />
-          <View style={styles.skeletonLines}>
+          <Row gap="md">
+            <SkeletonBlock width={ICON_TILE_SIZE} height={ICON_TILE_SIZE} />
             <SkeletonBlock width="60%" height={20} />
-            <SkeletonBlock height={14} />
-            <SkeletonBlock width="80%" height={14} />
-          </View>
+          </Row>
+          <SkeletonBlock height={20} />
+          <SkeletonBlock width="80%" height={20} />
         </Card>
       </LoadingState>
     );
@@ -71,8 +70,6 @@ export default function SmartNotes() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  texts: { flex: 1, gap: spacing.xxs },
-  skeletonLines: { flex: 1, gap: spacing.md, paddingVertical: spacing.xs },
-  footnote: { marginTop: spacing.xs },
+  card: { gap: spacing.sm },
+  title: { flex: 1 },
 });

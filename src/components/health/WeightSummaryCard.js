@@ -1,17 +1,34 @@
 // The weight card of the Health tab: the recent trend, the plan's target line and a way to Weight.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { HEALTH_METRICS } from '../../constants/healthMetrics';
 import { useLocale } from '../../context/LocaleContext';
 import { chooseWeightPeriod } from '../../domain/weight/weightHistory';
 import { useToday } from '../../hooks/useClock';
 import { useWeightHistory } from '../../hooks/useHealth';
+import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useWeightPlan } from '../../hooks/useWeight';
 import { Button, Row } from '../common';
-import NoWeightState from '../weight/NoWeightState';
 import TargetProgress from '../weight/TargetProgress';
 import WeightTrendChart from '../weight/WeightTrendChart';
 import MetricCard from './MetricCard';
 import MetricContent from './MetricContent';
+import MetricState from './MetricState';
+
+function NoWeightState({ onAdd }) {
+  const { t } = useLocale();
+  const storeName = useHealthStoreName();
+
+  return (
+    <MetricState
+      icon="scale-outline"
+      color={HEALTH_METRICS.weight.color}
+      title={t('health.weight.emptyTitle')}
+      message={t('health.weight.emptyMessage', { storeName })}
+      actions={[{ label: t('weight.add'), icon: 'add', variant: 'primary', onPress: onAdd }]}
+    />
+  );
+}
 
 function WeightSummary({ days, onAdd }) {
   const { t } = useLocale();

@@ -1,5 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { pressGuardedButton } from '../../../../test/pressGuardedButton';
 import {
   advanceClock,
   enterText,
@@ -93,7 +95,9 @@ describe('Health tab', () => {
     });
 
     await performAction(() =>
-      fireGestureHandler(getByGestureTestId('heart-rate-chart-tap'), [{ x: 199 }]),
+      fireGestureHandler(getByGestureTestId('heart-rate-chart-tap'), [
+        { x: Dimensions.get('window').width },
+      ]),
     );
 
     expect(screen.getByTestId('heart-rate-readout')).toHaveTextContent(/^60.*15 ديسمبر/);
@@ -116,6 +120,12 @@ describe('Health tab', () => {
     await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: /^90.0 kg/ })).toBeVisible();
+  });
+
+  test('names the data types of the tab when access is denied', async () => {
+    await openHealthTab({ permissions: { health: 'denied' } });
+
+    expect(screen.getByText('Turn on Steps, Sleep, Resting Heart Rate and Weight')).toBeVisible();
   });
 
   test('replaces the locked state with the cards once access is granted', async () => {
@@ -198,9 +208,10 @@ describe('Weight', () => {
     const { controls } = await openOwnEntry();
     controls.setHealthStoreMode('slow');
 
-    for (const testID of ['weight-delete', 'dialog-confirm', 'sheet-close', 'weight-add']) {
-      await pressTestId(testID);
-    }
+    await pressTestId('weight-delete');
+    await pressGuardedButton('Delete');
+    await pressTestId('sheet-close');
+    await pressTestId('weight-add');
     await advanceClock(6000);
 
     expect(controls.getState().weightSamples).toEqual([]);
