@@ -5,6 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { DEFAULT_WEIGHT_KG } from '../../domain/daySummary';
 import { parseWeightKg } from '../../domain/weight/weightEntry';
 import { useToday } from '../../hooks/useClock';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useWeightHistory } from '../../hooks/useHealth';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useSettings } from '../../hooks/useSettings';
@@ -32,6 +33,8 @@ export default function WeightSheet({ storedEntry, onClose }) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const kg = parseWeightKg(text, units, storedEntry?.kg);
+  // Save appears where "Add weight" was.
+  const saveGuardProps = useDoubleTapGuard(text === '');
   const hint =
     latestEntry && !storedEntry
       ? t('weight.entry.latest', { weight: formatWeight(latestEntry.kg) })
@@ -61,6 +64,7 @@ export default function WeightSheet({ storedEntry, onClose }) {
         onPress={handleSave}
         testID="weight-save"
         style={styles.saveButton}
+        {...saveGuardProps}
       />
       {storedEntry && (
         <Button

@@ -115,12 +115,12 @@ export function listPlanDays({ startDate, endDate, startKg }, days) {
 
 /**
  * Returns `plan` in the state that the daily weights imply, compared as displayed in `units`. A
- * reached plan becomes active again when the entry that reached it is corrected, but not when its
- * history is merely unreadable.
+ * reached plan becomes active again when the entry that reached it is corrected, but not when
+ * `days` starts after its endDate.
  */
 export function resolvePlanState(plan, days, units) {
-  const isHistoryReadable = days[0]?.date <= plan.startDate;
-  if (plan.state === 'stopped' || (plan.state === 'reached' && !isHistoryReadable)) return plan;
+  const isEndDateReadable = days[0]?.date <= plan.endDate;
+  if (plan.state === 'stopped' || (plan.state === 'reached' && !isEndDateReadable)) return plan;
   const target = toDisplayWeight(plan.targetKg, units);
   const reachedDay = days.find(
     ({ date, kg }) => date >= plan.startDate && toDisplayWeight(kg, units) <= target,

@@ -176,6 +176,12 @@ describe('resolvePlanState', () => {
     expect(resolvePlanState(REACHED_PLAN, listDays(80), 'metric')).toEqual(PLAN);
   });
 
+  test('becomes active again after a correction when the entries start after startDate', () => {
+    const days = [{ date: '2027-07-01', kg: 80 }];
+
+    expect(resolvePlanState(REACHED_PLAN, days, 'metric')).toEqual(PLAN);
+  });
+
   test('stays reached when its history is unreadable', () => {
     expect(resolvePlanState(REACHED_PLAN, [{ date: '2027-09-01', kg: 73 }], 'metric')).toEqual(
       REACHED_PLAN,
