@@ -1,6 +1,6 @@
 // Validation of a Settings document from the cloud or from a backup. Importing it evaluates joi.
 import Joi from 'joi';
-import { getDayStartTime, toLocalDate } from './dates';
+import { parseDate, parseTime } from './fieldParsers';
 import { STEP_GOAL_LIMITS } from './goals';
 import {
   DEFAULT_SETTINGS,
@@ -8,16 +8,6 @@ import {
   REMINDER_INTERVAL_LIMITS,
   SETTING_VALUES,
 } from './settings';
-
-// The year is bounded because a day summary is built for every date since the earliest one.
-const DATE_PATTERN = /^20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const MIN_MONTH_DAY_COUNT = 28;
-
-export function isValidDate(value) {
-  if (typeof value !== 'string' || !DATE_PATTERN.test(value)) return false;
-  const isDayInEveryMonth = Number(value.slice(8)) <= MIN_MONTH_DAY_COUNT;
-  return isDayInEveryMonth || toLocalDate(getDayStartTime(value)) === value;
-}
 
 function createIntegerSchema({ min, max }) {
   return Joi.number().integer().min(min).max(max);
@@ -39,10 +29,8 @@ function addDefaults(schemaByName) {
 
 export const VALIDATION_OPTIONS = { presence: 'required', stripUnknown: true };
 
-export const DATE_SCHEMA = Joi.string().custom((date, helpers) =>
-  isValidDate(date) ? date : helpers.error('any.invalid'),
-);
-export const TIME_SCHEMA = Joi.string().isoDate();
+export const DATE_SCHEMA = Joi.any().custom(parseDate);
+export const TIME_SCHEMA = Joi.any().custom(parseTime);
 const STEP_GOAL_SCHEMA = createIntegerSchema(STEP_GOAL_LIMITS);
 
 const ACTIVE_HOURS_SCHEMAS = {

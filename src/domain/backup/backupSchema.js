@@ -1,100 +1,98 @@
 // Validation of a backup's content. Unknown fields are dropped, so only these reach the database.
 import Joi from 'joi';
 import { createAward, getBadge } from '../badges/definitions';
+import {
+  createArrayParser,
+  createEnumParser,
+  createNumberParser,
+  createObjectParser,
+  createOptionalParser,
+  createTextParser,
+  parseDate,
+  parseTime,
+} from '../fieldParsers';
 import { STEP_GOAL_LIMITS } from '../goals';
-import { DATE_SCHEMA, SETTINGS_SCHEMA, TIME_SCHEMA } from '../settingsSchema';
+import { SETTINGS_SCHEMA, TIME_SCHEMA, VALIDATION_OPTIONS } from '../settingsSchema';
 import { WEIGHT_PLAN_SCHEMA } from '../weight/weightPlanSchema';
 import { CUSTOM_WORKOUT_SCHEMA } from '../workouts/customWorkoutSchema';
 import { findPlan } from '../workouts/plans';
-import {
-  createArrayField,
-  createEnumField,
-  createIntegerField,
-  createRecordParser,
-  createSchemaField,
-  createTextField,
-  DATE_FIELD,
-  QUANTITY_FIELD,
-  TIME_FIELD,
-} from './recordSchema';
 
-const ID_FIELD = createTextField(100);
-const COUNT_FIELD = createIntegerField({ min: 0 });
-const FLAG_FIELD = createEnumField([0, 1]);
-const DURATIONS_FIELD = createArrayField(QUANTITY_FIELD);
+const parseId = createTextParser(100);
+const parseQuantity = createNumberParser({ min: 0 });
+const parseCount = createNumberParser({ min: 0, isInteger: true });
+const parsePositiveCount = createNumberParser({ min: 1, isInteger: true });
+const parseFlag = createEnumParser([0, 1]);
+const parseSplitTimes = createOptionalParser(createArrayParser(parseQuantity), undefined);
 
-const SPLIT_TIMES_FIELD = {
-  schema: Joi.object({
-    metric: DURATIONS_FIELD.schema.optional(),
-    imperial: DURATIONS_FIELD.schema.optional(),
-  }),
-  isCanonical: (value) =>
-    DURATIONS_FIELD.isCanonical(value?.metric) &&
-    DURATIONS_FIELD.isCanonical(value.imperial) &&
-    Object.keys(value).length === 2,
-};
+function createWorkoutFieldParser(fieldName) {
+  const schema = CUSTOM_WORKOUT_SCHEMA.extract(fieldName);
+  return (value) => Joi.attempt(value, schema, VALIDATION_OPTIONS);
+}
 
 const LOG_FIELDS = {
-  id: ID_FIELD,
-  date: DATE_FIELD,
-  startedAt: TIME_FIELD,
-  endedAt: TIME_FIELD,
-  activeSec: QUANTITY_FIELD,
-  kcal: QUANTITY_FIELD,
+  id: parseId,
+  date: parseDate,
+  startedAt: parseTime,
+  endedAt: parseTime,
+  activeSec: parseQuantity,
+  kcal: parseQuantity,
 };
 
 export const FIELDS_BY_COLLECTION = {
-  metDates: { date: DATE_FIELD, stepGoal: createIntegerField(STEP_GOAL_LIMITS) },
-  pedometerTotals: { date: DATE_FIELD, steps: COUNT_FIELD },
+  metDates: {
+    date: parseDate,
+    stepGoal: createNumberParser({ ...STEP_GOAL_LIMITS, isInteger: true }),
+  },
+  pedometerTotals: { date: parseDate, steps: parseCount },
   badgeAwards: {
-    id: ID_FIELD,
-    badgeKey: ID_FIELD,
-    hijriYear: createSchemaField(COUNT_FIELD.schema.allow(null)),
-    date: DATE_FIELD,
-    earnedAt: TIME_FIELD,
-    value: QUANTITY_FIELD,
-    isCelebrated: FLAG_FIELD,
+    id: parseId,
+    badgeKey: parseId,
+    hijriYear: createOptionalParser(parseCount, null),
+    date: parseDate,
+    earnedAt: parseTime,
+    value: parseQuantity,
+    isCelebrated: parseFlag,
   },
   challenges: {
-    id: ID_FIELD,
-    period: createEnumField(['week', 'month']),
-    startDate: DATE_FIELD,
-    endDate: DATE_FIELD,
-    targetSteps: createIntegerField({ min: 1 }),
-    progressSteps: COUNT_FIELD,
-    state: createEnumField(['active', 'won', 'missed']),
-    basis: createEnumField(['average', 'goal']),
-    basisSteps: COUNT_FIELD,
-    level: createIntegerField({ min: 1 }),
+    id: parseId,
+    period: createEnumParser(['week', 'month']),
+    startDate: parseDate,
+    endDate: parseDate,
+    targetSteps: parsePositiveCount,
+    progressSteps: parseCount,
+    state: createEnumParser(['active', 'won', 'missed']),
+    basis: createEnumParser(['average', 'goal']),
+    basisSteps: parseCount,
+    level: parsePositiveCount,
   },
   customWorkouts: {
-    id: ID_FIELD,
-    name: createSchemaField(CUSTOM_WORKOUT_SCHEMA.extract('name')),
-    steps: createSchemaField(CUSTOM_WORKOUT_SCHEMA.extract('steps')),
-    updatedAt: TIME_FIELD,
+    id: parseId,
+    name: createWorkoutFieldParser('name'),
+    steps: createWorkoutFieldParser('steps'),
+    updatedAt: parseTime,
   },
   workoutLogs: {
     ...LOG_FIELDS,
-    workoutId: ID_FIELD,
-    workoutName: createTextField(200),
-    completedSteps: COUNT_FIELD,
+    workoutId: parseId,
+    workoutName: createTextParser(200),
+    completedSteps: parseCount,
   },
   walkLogs: {
     ...LOG_FIELDS,
-    distanceM: QUANTITY_FIELD,
-    steps: COUNT_FIELD,
-    areStepsEstimated: FLAG_FIELD,
-    gapSec: QUANTITY_FIELD,
-    splitTimes: SPLIT_TIMES_FIELD,
-    segmentStarts: createArrayField(TIME_FIELD),
+    distanceM: parseQuantity,
+    steps: parseCount,
+    areStepsEstimated: parseFlag,
+    gapSec: parseQuantity,
+    splitTimes: createObjectParser({ metric: parseSplitTimes, imperial: parseSplitTimes }),
+    segmentStarts: createArrayParser(parseTime),
   },
   planEnrollments: {
-    id: ID_FIELD,
-    planKey: ID_FIELD,
-    startDate: DATE_FIELD,
-    endDate: createSchemaField(DATE_SCHEMA.allow(null)),
-    completedDays: createSchemaField(Joi.array().items(Joi.string()).unique()),
-    state: createEnumField(['active', 'completed', 'abandoned']),
+    id: parseId,
+    planKey: parseId,
+    startDate: parseDate,
+    endDate: createOptionalParser(parseDate, null),
+    completedDays: createArrayParser(parseId),
+    state: createEnumParser(['active', 'completed', 'abandoned']),
   },
 };
 
@@ -110,8 +108,8 @@ function parseAward(award) {
 function checkEnrollment({ planKey, completedDays, state, endDate }) {
   const planDayIds = findPlan(planKey)?.days.map((day) => day.dayId);
   if (!planDayIds) throw new Error(`planKey ${planKey} is unknown`);
-  if (completedDays.some((dayId) => !planDayIds.includes(dayId))) {
-    throw new Error(`completedDays must be days of ${planKey}, received ${completedDays}`);
+  if (planDayIds.filter((dayId) => completedDays.includes(dayId)).length < completedDays.length) {
+    throw new Error(`completedDays must be distinct days of ${planKey}, received ${completedDays}`);
   }
   if (state === 'active' && completedDays.length === planDayIds.length) {
     throw new Error('state must not be active when completedDays has every day');
@@ -131,7 +129,7 @@ function checkEnrollments(enrollments) {
 }
 
 function createCollectionSchema(collectionName, keyName) {
-  const parseRecord = createRecordParser(FIELDS_BY_COLLECTION[collectionName]);
+  const parseRecord = createObjectParser(FIELDS_BY_COLLECTION[collectionName]);
   return Joi.array()
     .custom((records) => records.map(parseRecord))
     .unique(keyName);

@@ -53,6 +53,7 @@ test.each([
   ['an unknown exercise', 'invalid', () => text.replace('"squat"', '"backflip"')],
   ['an unknown badge', 'invalid', () => text.replaceAll('streak-7', 'streak-8')],
   ['an unknown plan day', 'invalid', () => text.replace('"1-1"', '"99-1"')],
+  ['a repeated plan day', 'invalid', () => text.replace('"1-1"', '"1-1","1-1"')],
   ['negative steps', 'invalid', () => text.replace('"steps":1200', '"steps":-1')],
   ['a missing collection', 'invalid', () => editBackup(text, (backup) => delete backup.walkLogs)],
   ['a duplicate id', 'invalid', () => text.replace('"workout-1"', '"workout-2"')],

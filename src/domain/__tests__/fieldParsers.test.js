@@ -1,22 +1,21 @@
 import {
-  createArrayField,
-  createEnumField,
-  createIntegerField,
-  createRecordParser,
-  createTextField,
-  DATE_FIELD,
-  QUANTITY_FIELD,
-  TIME_FIELD,
-} from '../recordSchema';
+  createArrayParser,
+  createEnumParser,
+  createNumberParser,
+  createObjectParser,
+  createTextParser,
+  parseDate,
+  parseTime,
+} from '../fieldParsers';
 
-const parseRecord = createRecordParser({
-  id: createTextField(3),
-  date: DATE_FIELD,
-  time: TIME_FIELD,
-  kcal: QUANTITY_FIELD,
-  level: createIntegerField({ min: 1, max: 50 }),
-  state: createEnumField(['won', 'missed']),
-  splits: createArrayField(QUANTITY_FIELD),
+const parseRecord = createObjectParser({
+  id: createTextParser(3),
+  date: parseDate,
+  time: parseTime,
+  kcal: createNumberParser({ min: 0 }),
+  level: createNumberParser({ min: 1, max: 50, isInteger: true }),
+  state: createEnumParser(['won', 'missed']),
+  splits: createArrayParser(createNumberParser({ min: 0 })),
 });
 
 const RECORD = {
@@ -29,7 +28,7 @@ const RECORD = {
   splits: [612.5],
 };
 
-test('returns a canonical record unchanged', () => {
+test('returns a valid record unchanged', () => {
   expect(parseRecord(RECORD)).toEqual(RECORD);
 });
 
@@ -54,6 +53,8 @@ test.each([
   ['date', ['2027-01-01']],
   ['time', '2027-13-01T10:00:00.000Z'],
   ['time', '2027-01-01T25:00:00.000Z'],
+  ['time', '01/02/2027'],
+  ['kcal', ''],
   ['kcal', -0.1],
   ['kcal', null],
   ['kcal', 1e300],
