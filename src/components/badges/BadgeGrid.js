@@ -1,6 +1,6 @@
 // Every badge in sections: a tile for each award, and a locked tile for a badge without one.
 import { group } from 'd3-array';
-import { useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -16,8 +16,9 @@ const KINDS_BY_SECTION = {
   challenges: ['challenges'],
   workouts: ['workouts', 'plans'],
 };
+const SECTION_NAMES = Object.keys(KINDS_BY_SECTION);
 
-function BadgeSection({ name, awardsByKey, isDeferred }) {
+const BadgeSection = memo(function BadgeSection({ name, awardsByKey, isDeferred }) {
   const { t } = useLocale();
   const badges = KINDS_BY_SECTION[name].flatMap(listBadgesOfKind);
   const earnedCount = badges.filter(({ key }) => awardsByKey.has(key)).length;
@@ -43,19 +44,25 @@ function BadgeSection({ name, awardsByKey, isDeferred }) {
       </View>
     </>
   );
-}
+});
 
 export default function BadgeGrid({ awards }) {
-  const awardsByKey = group(awards, (award) => award.badgeKey);
-  // Only the first section fits on the screen, so the other tiles wait for a background render.
-  const isFirstRender = useDeferredValue(false, true);
+  const awardsByKey = useMemo(() => group(awards, (award) => award.badgeKey), [awards]);
+  const [drawnSectionCount, setDrawnSectionCount] = useState(1);
 
-  return Object.keys(KINDS_BY_SECTION).map((name, index) => (
+  // Only the first section fits on the screen. Each further one is drawn in its own background
+  // render, because a single commit of every medal blocks scrolling.
+  useEffect(() => {
+    if (drawnSectionCount === SECTION_NAMES.length) return;
+    startTransition(() => setDrawnSectionCount(drawnSectionCount + 1));
+  }, [drawnSectionCount]);
+
+  return SECTION_NAMES.map((name, index) => (
     <BadgeSection
       key={name}
       name={name}
       awardsByKey={awardsByKey}
-      isDeferred={isFirstRender && index > 0}
+      isDeferred={index >= drawnSectionCount}
     />
   ));
 }

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { spacing, typography } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getProgressRatio } from '../../domain/badges/badgeProgress';
 import { getBadgeTitle } from '../../domain/badges/definitions';
@@ -12,6 +12,8 @@ import BadgeMedal from './BadgeMedal';
 import { formatAwardTitle } from './badgeText';
 
 export const TILE_MEDAL_SIZE = 80;
+// An empty tile has the height of a drawn one, so that the grid does not shift.
+const TILE_HEIGHT = TILE_MEDAL_SIZE + spacing.sm + 2 * typography.label.lineHeight;
 
 function TileContent({ badge, award, title, percent }) {
   const { formatDayMonth, formatYear } = useLocale();
@@ -65,17 +67,18 @@ export default memo(function BadgeTile({ badge, award, isDeferred }) {
       style={styles.tile}
       testID={`${award ? 'earned' : 'locked'}-badge-${badge.key}`}
     >
-      {isDeferred ? (
-        <View style={styles.medal} />
-      ) : (
-        <TileContent badge={badge} award={award} title={title} percent={percent} />
-      )}
+      {!isDeferred && <TileContent badge={badge} award={award} title={title} percent={percent} />}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  tile: { width: '33.33%', alignItems: 'center', paddingHorizontal: spacing.xxs },
-  medal: { height: TILE_MEDAL_SIZE, marginBottom: spacing.sm },
+  tile: {
+    width: '33.33%',
+    minHeight: TILE_HEIGHT,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xxs,
+  },
+  medal: { marginBottom: spacing.sm },
   bar: { width: 56, marginTop: 6 },
 });

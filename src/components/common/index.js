@@ -8,6 +8,7 @@ export { default as CardList } from './CardList';
 export { default as Chip } from './Chip';
 export { default as ChoiceTile } from './ChoiceTile';
 export { default as ConfirmDialog } from './ConfirmDialog';
+export { default as DeferredContent } from './DeferredContent';
 export { default as DiscardGuard } from './DiscardGuard';
 export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';

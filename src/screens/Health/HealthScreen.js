@@ -1,6 +1,6 @@
 // The Health tab: smart notes, then resting heart rate, sleep and weight.
-import { useDeferredValue, useState } from 'react';
-import { Button, Screen, TabHeader } from '../../components/common';
+import { useState } from 'react';
+import { Button, DeferredContent, Screen, TabHeader } from '../../components/common';
 import HeartRateCard from '../../components/health/HeartRateCard';
 import LockedHealthState from '../../components/health/LockedHealthState';
 import SleepCard from '../../components/health/SleepCard';
@@ -18,8 +18,6 @@ export default function HealthScreen({ navigation }) {
   const { refreshSamples } = useSampleRefresh();
   const isLocked = useActivityState() === 'locked';
   const [isAddingWeight, setIsAddingWeight] = useState(false);
-  // The lower cards mount in an interruptible render, so they do not delay the first chart.
-  const areLowerCardsMounted = useDeferredValue(true, false);
   const handleRefresh = () => Promise.all([activity.refreshActivity(), refreshSamples()]);
 
   const header = (
@@ -43,10 +41,10 @@ export default function HealthScreen({ navigation }) {
         <>
           <SmartNotes />
           <HeartRateCard />
-          {areLowerCardsMounted && <SleepCard />}
-          {areLowerCardsMounted && (
+          <DeferredContent>
+            <SleepCard />
             <WeightSummaryCard onAddWeight={() => setIsAddingWeight(true)} />
-          )}
+          </DeferredContent>
         </>
       )}
       {isAddingWeight && <WeightSheet onClose={() => setIsAddingWeight(false)} />}

@@ -1,9 +1,10 @@
 // Steps by week, month or year, and the ways to the stories, past walks and rest days.
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import ActivityGate from '../../components/activity/ActivityGate';
 import CalendarCard from '../../components/activity/CalendarCard';
 import {
   CardHeader,
+  DeferredContent,
   PeriodStepper,
   Screen,
   SegmentedControl,
@@ -31,8 +32,6 @@ export default function HistoryScreen() {
   const [period, setPeriod] = useState('week');
   // null follows today, also across midnight.
   const [selectedDate, setSelectedDate] = useState(null);
-  // The calendar and the links start below the screen, so they wait for a background render.
-  const isFirstRender = useDeferredValue(false, true);
 
   const range = getPeriodRange(period, selectedDate ?? today);
   const lastDate = getEarlierDate(range.endDate, today);
@@ -75,14 +74,18 @@ export default function HistoryScreen() {
           date={lastDate}
           onOpenMonth={(date) => showPeriod('month', date)}
         />
-        {period !== 'year' && !isFirstRender && (
-          <CalendarCard testID="history-calendar">
-            <CardHeader icon="calendar" title={locale.formatMonthYear(lastDate)} />
-            <RingCalendar range={getMonthRange(lastDate)} />
-          </CalendarCard>
+        {period !== 'year' && (
+          <DeferredContent>
+            <CalendarCard testID="history-calendar">
+              <CardHeader icon="calendar" title={locale.formatMonthYear(lastDate)} />
+              <RingCalendar range={getMonthRange(lastDate)} />
+            </CalendarCard>
+          </DeferredContent>
         )}
       </ActivityGate>
-      {!isFirstRender && <HistoryLinks />}
+      <DeferredContent>
+        <HistoryLinks />
+      </DeferredContent>
     </Screen>
   );
 }

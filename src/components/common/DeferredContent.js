@@ -1,0 +1,7 @@
+// Mounts `children` in an interruptible render after the first one, for content below the viewport.
+import { useDeferredValue } from 'react';
+
+export default function DeferredContent({ children }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
