@@ -1,4 +1,4 @@
-import { createCustomWorkoutRows } from '../test/workoutFixtures';
+import { createCustomWorkoutRows, createWorkoutLogRows } from '../test/workoutFixtures';
 import { advancePreviewClock } from './support/advancePreviewClock';
 import { expect, test } from './support/fixtures';
 
@@ -97,6 +97,20 @@ test('a session in the log can be repeated', async ({ page, preview }) => {
   }
 
   await expect(page.getByTestId('session-ready')).toHaveText(/Evening.*Next: Squat/);
+});
+
+test('scrolling the log reaches the oldest of 100 sessions', async ({ page, preview }) => {
+  const dates = Array.from({ length: 100 }, (_, dayIndex) =>
+    new Date(Date.UTC(2026, 0, 1 + dayIndex)).toISOString().slice(0, 10),
+  );
+  await openMyWorkouts({ page, preview }, createWorkoutLogRows(dates));
+  await page.getByTestId('open-workout-log').click();
+  const lastRow = page.getByTestId('workout-log-row').last();
+
+  await expect(async () => {
+    await lastRow.hover();
+    expect(await lastRow.textContent()).toContain('Thursday 1 January');
+  }).toPass({ intervals: [100] });
 });
 
 test('a session survives a reload', async ({ page, preview }) => {

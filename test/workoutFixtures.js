@@ -29,3 +29,20 @@ export function createEnrollmentRows(planKey, completedDays = []) {
     ],
   };
 }
+
+/** One session of TIMED_WORKOUT, of 10 minutes and 25 kcal, on each of `dates`. */
+export function createWorkoutLogRows(dates) {
+  return {
+    workout_logs: dates.map((date) => ({
+      id: `log-${date}`,
+      workoutId: TIMED_WORKOUT.id,
+      workoutName: TIMED_WORKOUT.name,
+      date,
+      startedAt: `${date}T09:00:00.000Z`,
+      endedAt: `${date}T09:10:00.000Z`,
+      activeSec: 600,
+      completedSteps: 2,
+      kcal: 25,
+    })),
+  };
+}

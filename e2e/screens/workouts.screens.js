@@ -2,6 +2,7 @@ import {
   createCustomWorkoutRows,
   createEnrollmentRows,
   createTimedStep,
+  createWorkoutLogRows,
 } from '../../test/workoutFixtures';
 import { advancePreviewClock } from '../support/advancePreviewClock';
 import { captureScreen } from '../support/captureScreen';
@@ -71,6 +72,9 @@ captureWorkoutScreen('workouts-replace-session', [
 ]);
 captureWorkoutScreen('workouts-log', ['open-workout-log']);
 captureWorkoutScreen('workouts-log-session', ['open-workout-log'], { finish: openNewestLog });
+captureWorkoutScreen('workouts-log-deleted-workout', ['open-workout-log', 'workout-log-row'], {
+  scenario: { ...EMPTY_SCENARIO, tableRows: createWorkoutLogRows(['2027-01-12']) },
+});
 captureWorkoutScreen('workouts-log-delete', ['open-workout-log'], {
   async finish({ page }) {
     await openNewestLog({ page });

@@ -1,5 +1,5 @@
 // Queries of the workout tables, and the active session.
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -20,11 +20,17 @@ export function useEnrollmentsQuery() {
   });
 }
 
-export function useWorkoutLogsQuery() {
+/** Its data is { logs, monthlyTotals }: the newest `limit` logs, and the totals of every log. */
+export function useWorkoutLogsQuery(limit) {
+  const { workouts } = useServices();
   return useDatabaseQuery({
-    queryKey: ['workouts', 'logs'],
-    queryFn: useServices().workouts.listWorkoutLogs,
+    queryKey: ['workouts', 'logs', limit],
+    queryFn: async () => ({
+      logs: await workouts.listWorkoutLogs(limit),
+      monthlyTotals: await workouts.listMonthlyTotals(),
+    }),
     tableNames: ['workout_logs'],
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -1,8 +1,20 @@
 // WorkoutLog rows. `date` is the local date of startedAt.
 
+const NO_LIMIT = -1;
+
 /** Newest first. */
-export function listWorkoutLogs(database) {
-  return database.selectRows('SELECT * FROM workout_logs ORDER BY started_at DESC');
+export function listWorkoutLogs(database, limit = NO_LIMIT) {
+  return database.selectRows('SELECT * FROM workout_logs ORDER BY started_at DESC LIMIT ?', [
+    limit,
+  ]);
+}
+
+/** Resolves with { month, logCount, activeSec, kcal } for each YYYY-MM that has a log. */
+export function listMonthlyWorkoutTotals(database) {
+  return database.selectRows(
+    `SELECT substr(date, 1, 7) AS month, COUNT(*) AS log_count, SUM(active_sec) AS active_sec,
+    SUM(kcal) AS kcal FROM workout_logs GROUP BY month`,
+  );
 }
 
 /** Resolves with the date on which `workoutId` was last done, or null. */

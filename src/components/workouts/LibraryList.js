@@ -12,6 +12,7 @@ import {
   ChoiceTile,
   EmptyState,
   Icon,
+  IconButton,
   Row,
   SectionHeader,
   TextField,
@@ -57,6 +58,17 @@ export default function LibraryList({ renderExercise }) {
         placeholder={t('workouts.library.searchPlaceholder')}
         value={filters.query}
         onChangeText={(query) => changeFilters({ query })}
+        leading={<Icon name="search" color="onSurfaceVariant" />}
+        trailing={
+          filters.query !== '' && (
+            <IconButton
+              icon="close-circle"
+              label={t('workouts.library.clearSearch')}
+              onPress={() => changeFilters({ query: '' })}
+              style={styles.clearButton}
+            />
+          )
+        }
         autoCorrect={false}
         returnKeyType="search"
         testID="library-search"
@@ -104,6 +116,7 @@ export default function LibraryList({ renderExercise }) {
 }
 
 const styles = StyleSheet.create({
+  clearButton: { marginEnd: -spacing.md },
   filter: {
     flexDirection: 'row',
     flexGrow: 1,

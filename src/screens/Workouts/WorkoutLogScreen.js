@@ -24,22 +24,26 @@ import { useCustomWorkoutsQuery, useWorkoutLogsQuery } from '../../hooks/useWork
 
 // The rows that fit below the totals on an 844-point screen.
 const INITIAL_ROW_COUNT = 8;
+const PAGE_SIZE = 40;
 
-function listRows(logs = []) {
+function listRows({ logs, monthlyTotals }) {
   return groups(logs, (log) => log.date.slice(0, 7)).flatMap(([month, monthLogs]) => [
-    { key: month, monthLogs },
+    {
+      key: month,
+      month,
+      logCount: monthlyTotals.find((totals) => totals.month === month)?.logCount,
+    },
     ...monthLogs.map((log) => ({ key: log.id, log })),
   ]);
 }
 
-function LogTotals({ logs }) {
+function LogTotals({ monthlyTotals }) {
   const locale = useLocale();
-  const totalMin = toDisplayMinutes(sum(logs, (log) => log.activeSec));
-  const totalKcal = sum(logs, (log) => log.kcal);
+  const sumField = (fieldName) => sum(monthlyTotals, (totals) => totals[fieldName]);
   const stats = [
-    createStat('sessions', logs.length, locale),
-    createStat('minutes', totalMin, locale),
-    createStat('kcal', totalKcal, locale),
+    createStat('sessions', sumField('logCount'), locale),
+    createStat('minutes', toDisplayMinutes(sumField('activeSec')), locale),
+    createStat('kcal', sumField('kcal'), locale),
   ];
 
   return (
@@ -55,21 +59,23 @@ function LogTotals({ logs }) {
 export default function WorkoutLogScreen({ navigation }) {
   const { t, language, formatMonthYear } = useLocale();
   const { data: customWorkouts } = useCustomWorkoutsQuery();
-  const query = useWorkoutLogsQuery();
-  const rows = useMemo(() => listRows(query.data), [query.data]);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useWorkoutLogsQuery(limit);
+  const hasNextPage = query.data?.logs.length === limit;
+  const rows = useMemo(() => (query.data ? listRows(query.data) : []), [query.data]);
   const [openLog, setOpenLog] = useState(null);
   const findWorkout = ({ workoutId }) =>
     findBundledWorkout(workoutId, language) ?? customWorkouts?.find(({ id }) => id === workoutId);
 
-  function renderRow({ item: { log, monthLogs } }) {
+  function renderRow({ item: { log, month, logCount } }) {
     if (log) {
       const coverKey = findWorkout(log)?.coverExerciseKey;
       return <WorkoutLogCard log={log} coverExerciseKey={coverKey} onOpen={setOpenLog} />;
     }
     return (
       <SectionHeader
-        title={formatMonthYear(monthLogs[0].date)}
-        detail={t('workouts.log.sessionCount', { count: monthLogs.length })}
+        title={formatMonthYear(`${month}-01`)}
+        detail={t('workouts.log.sessionCount', { count: logCount })}
       />
     );
   }
@@ -96,7 +102,10 @@ export default function WorkoutLogScreen({ navigation }) {
         data={rows}
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
-        ListHeaderComponent={rows.length > 0 ? <LogTotals logs={query.data} /> : null}
+        onEndReached={() => hasNextPage && setLimit(limit + PAGE_SIZE)}
+        ListHeaderComponent={
+          rows.length > 0 ? <LogTotals monthlyTotals={query.data.monthlyTotals} /> : null
+        }
         ListEmptyComponent={emptyContent}
       />
       {openLog && (

@@ -16,6 +16,7 @@ import {
 } from '../../storage/planEnrollmentRepository';
 import {
   deleteWorkoutLog,
+  listMonthlyWorkoutTotals,
   listWorkoutLogs,
   readLastWorkoutDate,
 } from '../../storage/workoutLogRepository';
@@ -37,7 +38,8 @@ export function createWorkoutService({ adapters, database, lifecycle, settings }
   return {
     saveCustomWorkout,
     deleteCustomWorkout: (id) => deleteCustomWorkout(database, id),
-    listWorkoutLogs: () => listWorkoutLogs(database),
+    listWorkoutLogs: (limit) => listWorkoutLogs(database, limit),
+    listMonthlyTotals: () => listMonthlyWorkoutTotals(database),
 
     async listCustomWorkouts() {
       const workouts = await listCustomWorkouts(database);

@@ -2,6 +2,7 @@ import { advanceClock, startServices } from '../../../../test/startServices';
 import {
   createCustomWorkoutRows,
   createEnrollmentRows,
+  createWorkoutLogRows,
   TIMED_WORKOUT,
 } from '../../../../test/workoutFixtures';
 
@@ -56,6 +57,26 @@ test('deleting a log cancels its pending health store write', async () => {
   await services.workouts.deleteWorkoutLog(log.id);
 
   expect(await services.healthWrites.listPendingWrites()).toEqual([]);
+});
+
+describe('with two logs in December and one in January', () => {
+  const tableRows = createWorkoutLogRows(['2026-12-01', '2026-12-31', '2027-01-01']);
+
+  test('a limit keeps the newest logs', async () => {
+    const workouts = await startWorkoutService(tableRows);
+    expect(await workouts.listWorkoutLogs(2)).toMatchObject([
+      { date: '2027-01-01' },
+      { date: '2026-12-31' },
+    ]);
+  });
+
+  test('the totals are grouped by month', async () => {
+    const workouts = await startWorkoutService(tableRows);
+    expect(await workouts.listMonthlyTotals()).toEqual([
+      { month: '2026-12', logCount: 2, activeSec: 1200, kcal: 50 },
+      { month: '2027-01', logCount: 1, activeSec: 600, kcal: 25 },
+    ]);
+  });
 });
 
 test('starting a plan abandons the active one', async () => {
