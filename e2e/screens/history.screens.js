@@ -36,7 +36,13 @@ captureHistory('history-empty', [], { name: 'empty-store' });
 captureHistory('history-locked', [], { name: 'health-denied' });
 captureHistory('history-loading', [], { settings: {}, healthStoreMode: 'hanging' });
 captureHistory('history-error', [], { name: 'failing-store' });
-captureHistory('rest-days', ['history-rest-days', 'rest-preset-3', 'rest-day-2027-01-22']);
+
+captureScreen('rest-days', {
+  async navigate({ page }) {
+    await openHistory(page, 'history-rest-days', 'rest-preset-3', 'rest-day-2027-01-22');
+    await page.getByRole('checkbox', { checked: true }).nth(3).waitFor();
+  },
+});
 
 captureScreen('history-chart', {
   async navigate({ page }) {

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.button,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     overflow: 'hidden',
   },
