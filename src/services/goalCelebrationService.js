@@ -13,14 +13,10 @@ export function createGoalCelebrationService({
   let celebratedDate = '';
 
   function celebrateMetGoal() {
-    const { summary, progress } = activity.todayStore.getState();
+    const { summary } = activity.todayStore.getState();
     if (!summary.goalMet || summary.date <= celebratedDate) return;
     celebratedDate = summary.date;
-    celebrations.enqueueCelebration({
-      type: 'goal',
-      stepGoal: summary.stepGoal,
-      streak: progress.currentStreak,
-    });
+    celebrations.enqueueCelebration({ type: 'goal', stepGoal: summary.stepGoal });
     runLogged('Storing goalCelebrationDate', () =>
       writeDocument(database, CELEBRATED_DATE_DOCUMENT, celebratedDate),
     );

@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
+import { useProgress } from '../../hooks/useActivity';
+import { useHasUncountedStreak } from '../../hooks/useBadges';
 import WeekStrip from '../activity/WeekStrip';
 import ProgressRing from '../charts/ProgressRing';
 import { AppText, Card, CardHeader, Icon } from '../common';
 import CelebrationOverlay from './CelebrationOverlay';
 
-export default function GoalCelebration({ celebration: { stepGoal, streak }, ...overlayProps }) {
+export default function GoalCelebration({ celebration: { stepGoal }, ...overlayProps }) {
   const styles = useStyles(createStyles);
   const { t } = useLocale();
+  const streak = useProgress((progress) => progress.currentStreak);
+  const hasUncountedStreak = useHasUncountedStreak();
 
   return (
     <CelebrationOverlay
@@ -32,6 +36,11 @@ export default function GoalCelebration({ celebration: { stepGoal, streak }, ...
       <Card style={styles.streak}>
         <CardHeader icon="flame" iconColor="orange" title={t('today.streak', { count: streak })} />
         <WeekStrip />
+        {hasUncountedStreak && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('today.streakStatus.uncounted')}
+          </AppText>
+        )}
       </Card>
     </CelebrationOverlay>
   );

@@ -9,7 +9,11 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../../test/renderApp';
-import { createSamplesByDate, createStepSample } from '../../../../test/stepSamples';
+import {
+  createDailySamples,
+  createSamplesByDate,
+  createStepSample,
+} from '../../../../test/stepSamples';
 
 const TODAY_SAMPLES = createSamplesByDate({ '2027-01-13': 4120 });
 
@@ -69,6 +73,15 @@ describe('content', () => {
     await performAction(() => controls.emitSteps(8000));
 
     expect(screen.getByText('You reached today’s goal!')).toBeVisible();
+  });
+
+  test('the goal celebration has the streak of Today after a history import', async () => {
+    await renderApp({
+      installDate: '2026-12-01',
+      stepSamples: createDailySamples('2026-12-01', '2027-01-13', 8000),
+    });
+
+    expect(screen.getByRole('heading', { name: '44-day streak' })).toBeVisible();
   });
 
   test('a double tap dismisses only the first of two celebrations', async () => {
