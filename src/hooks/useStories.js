@@ -1,7 +1,8 @@
 // The cards of the stories, and Today's offer of the Week Review.
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { getEarlierDate } from '../domain/dates';
 import { getPeriodRange } from '../domain/history/periods';
 import { findOfferedWeek } from '../domain/stories/storyPeriods';
 import { STORY_TABLE_NAMES } from '../services/stories';
@@ -32,7 +33,9 @@ export function usePeriodStory(period, date) {
   const storedSteps = useActivityHistory(
     ({ pastProgress, storedDays }) => pastProgress.lifetimeSteps + (storedDays[today]?.steps ?? 0),
   );
-  const range = getPeriodRange(period, date ?? lastStepDate ?? today);
+  // A period that starts while the story is open must not replace it.
+  const [openingDate] = useState(today);
+  const range = getPeriodRange(period, date ?? getEarlierDate(lastStepDate ?? today, openingDate));
   const query = useDatabaseQuery({
     tableNames: STORY_TABLE_NAMES,
     queryKey: ['periodStory', range.startDate, period, lastStepDate, storedSteps],

@@ -68,6 +68,15 @@ describe('viewer', () => {
     expect(screen.getByTestId('story-period')).toHaveTextContent(/2026/);
   });
 
+  test('stays on its year when steps arrive after New Year', async () => {
+    const { controls } = await renderYearStory({ startTime: '2027-12-31T23:59:00' });
+    await performAction(() => controls.setTime('2028-01-01T00:01:00'));
+
+    await performAction(() => controls.emitSteps(12));
+
+    expect(screen.getByTestId('story-period')).toHaveTextContent(/2027/);
+  });
+
   test('explains a year without data', async () => {
     await renderYearStory({ stepSamples: [] });
 
