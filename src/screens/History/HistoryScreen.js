@@ -10,7 +10,6 @@ import {
   SegmentedControl,
   StackHeader,
 } from '../../components/common';
-import DeferredContent from '../../components/history/DeferredContent';
 import HistoryLinks from '../../components/history/HistoryLinks';
 import HistorySkeleton from '../../components/history/HistorySkeleton';
 import PeriodOverview from '../../components/history/PeriodOverview';
