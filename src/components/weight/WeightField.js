@@ -5,7 +5,11 @@ import { useTheme } from '../../context/ThemeContext';
 import { parseWeightKg, shiftWeightKg } from '../../domain/weight/weightEntry';
 import { useSettings } from '../../hooks/useSettings';
 import { useWeightFormatters } from '../../hooks/useWeight';
+import { isolateLtr } from '../../i18n/bidi';
 import { IconButton, TextField } from '../common';
+
+// Dashes, because 0.0 in Arabic-Indic digits looks like a percent sign.
+const PLACEHOLDER = isolateLtr('– – . –');
 
 export default function WeightField({ value, initialKg, onChangeText, ...fieldProps }) {
   const { t } = useLocale();
@@ -34,7 +38,7 @@ export default function WeightField({ value, initialKg, onChangeText, ...fieldPr
       aria-label={t('health.weight.title')}
       accessibilityHint={weightUnit}
       value={value}
-      placeholder={formatWeightValue(0)}
+      placeholder={PLACEHOLDER}
       leading={renderStepButton(-1, 'remove', 'weight.entry.decrease')}
       trailing={renderStepButton(1, 'add', 'weight.entry.increase')}
       onChangeText={onChangeText}

@@ -6,8 +6,15 @@ test('refills to 60 after a delivery', async () => {
 
   await setTime(device, '2027-01-13T19:00');
 
-  expect(getNextTime(device)).toBe('20:00');
   expect(device.controls.getState().scheduledReminders).toHaveLength(60);
+});
+
+test('makes the following slot next after a delivery', async () => {
+  const device = await startServices(ENABLED_SCENARIO);
+
+  await setTime(device, '2027-01-13T19:00');
+
+  expect(getNextTime(device)).toBe('20:00');
 });
 
 test('schedules nothing again when nothing has changed', async () => {
