@@ -9,7 +9,7 @@ import { isolateLtr } from '../../i18n/bidi';
 import { IconButton, TextField } from '../common';
 
 // Dashes, because 0.0 in Arabic-Indic digits looks like a percent sign.
-const PLACEHOLDER = isolateLtr('– – . –');
+const PLACEHOLDER = isolateLtr('--.-');
 
 export default function WeightField({ value, initialKg, onChangeText, ...fieldProps }) {
   const { t } = useLocale();
