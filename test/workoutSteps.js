@@ -1,5 +1,6 @@
 // User actions that several workout tests repeat.
-import { pressTestId, renderApp } from './renderApp';
+import { DOUBLE_TAP_MS } from '../src/domain/doubleTap';
+import { advanceClock, pressTestId, renderApp } from './renderApp';
 import { createCustomWorkoutRows } from './workoutFixtures';
 
 export async function renderWorkoutsTab(scenario) {
@@ -23,6 +24,7 @@ export async function renderSessionPlayer(workoutOverrides, scenario) {
 /** Adds exercises from the first rows of the picker to the open builder. */
 export async function pickExercises(exerciseKeys) {
   await pressTestId('builder-add');
+  await advanceClock(DOUBLE_TAP_MS);
   for (const exerciseKey of exerciseKeys) await pressTestId(`exercise-${exerciseKey}`);
   await pressTestId('picker-add');
 }

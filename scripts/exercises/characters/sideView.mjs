@@ -17,7 +17,7 @@ function createSkirtPath({ bones }) {
   const frontHem = rotatePoint([22.5, 54], frontRotation);
   const hemControl = addPoints(
     interpolateVector(rearHem, frontHem, 0.5),
-    rotatePoint([0, (rearRotation - frontRotation) * 0.46], (rearRotation + frontRotation) / 2),
+    rotatePoint([0, (rearRotation - frontRotation) * 0.5], (rearRotation + frontRotation) / 2),
   );
   const [start, rear, control, front, end] = [
     rotatePoint([-22, 0], rearRotation),
@@ -29,16 +29,6 @@ function createSkirtPath({ bones }) {
   return parsePath(`M${start} L${rear} Q${control} ${front} L${end} Z`);
 }
 
-function createTunicThighPart(side, color, hemColor) {
-  return {
-    bone: `thigh${side}`,
-    shapes: [
-      fillPath(color, 'M-23 0 C-23 -30 23 -30 23 0 L21.5 54 Q0 57 -21.5 54 Z'),
-      fillPath(hemColor, 'M-21.6 50 Q0 53 21.6 50 L21.5 54.5 Q0 57.5 -21.5 54.5 Z'),
-    ],
-  };
-}
-
 function createWomanParts(colors) {
   const tunic = fillPath(
     colors.top,
@@ -46,7 +36,13 @@ function createWomanParts(colors) {
     C17 -94 23 -82 23 -68 C23 -57 21.5 -47 21.5 -36 C21.5 -24 23 -12 23 0 C23 30 -23 30 -23 0 Z`,
   );
   const body = [
-    createTunicThighPart(0, colors.top, colors.topShade),
+    {
+      bone: 'thigh0',
+      shapes: [
+        fillPath(colors.top, 'M-23 0 C-23 -30 23 -30 23 0 L21.5 54 Q0 57 -21.5 54 Z'),
+        fillPath(colors.topShade, 'M-21.6 50 Q0 53 21.6 50 L21.5 54.5 Q0 57.5 -21.5 54.5 Z'),
+      ],
+    },
     { bone: 'pelvis', shapes: [skinTorsoShape(tunic)] },
     {
       bone: 'chest',
@@ -82,10 +78,7 @@ function createWomanParts(colors) {
     },
   ];
   return {
-    betweenLegs: [
-      { bone: 'pelvis', shapes: [fillPath(colors.topShade, createSkirtPath)] },
-      createTunicThighPart(1, colors.topShade, colors.far.sleeve),
-    ],
+    betweenLegs: [{ bone: 'pelvis', shapes: [fillPath(colors.topShade, createSkirtPath)] }],
     body,
   };
 }

@@ -39,12 +39,14 @@ export default function SessionSummary({ summary }) {
 
   return (
     <View style={styles.summary} testID="session-summary">
-      <Animated.View entering={ZoomIn} style={styles.hero}>
-        <StarHero color={color}>
-          <Icon name={icon} size={64} color={color} />
-        </StarHero>
+      <View style={styles.hero}>
         {outcome !== 'partial' && <ConfettiBurst name="goal" />}
-      </Animated.View>
+        <Animated.View entering={ZoomIn}>
+          <StarHero color={color}>
+            <Icon name={icon} size={64} color={color} />
+          </StarHero>
+        </Animated.View>
+      </View>
       <View style={styles.titles}>
         <AppText variant="title" role="heading" align="center">
           {t(`session.summary.title.${outcome}`)}

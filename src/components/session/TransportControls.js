@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { isRepStepActive, isSessionRunning } from '../../domain/session/stateMachine';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { IconButton, Row } from '../common';
 
 const REGULAR_SIZES = { side: 56, center: 76 };
@@ -11,6 +12,8 @@ const COMPACT_SIZES = { side: 48, center: 56 };
 export default function TransportControls({ session, isCompact }) {
   const { t } = useLocale();
   const { pauseSession, resumeSession, returnToPreviousStep, skipPhase } = useServices().session;
+  // A tap that was meant to skip the countdown must not skip the exercise after it.
+  const skipGuardProps = useDoubleTapGuard(session.phase === 'exercise');
   const buttonSizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const isRunning = isSessionRunning(session);
   const toggleProps = isRunning
@@ -43,6 +46,7 @@ export default function TransportControls({ session, isCompact }) {
         label={t(session.phase === 'exercise' ? 'session.skipExercise' : 'session.startExercise')}
         onPress={skipPhase}
         testID="session-skip"
+        {...skipGuardProps}
       />
     </Row>
   );

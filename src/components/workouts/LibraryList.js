@@ -84,7 +84,7 @@ export default function LibraryList({ renderExercise }) {
         ))}
         <FilterToggle
           role="checkbox"
-          icon={filters.isJumpingExcluded ? 'checkbox' : 'square-outline'}
+          icon={filters.isJumpingExcluded ? 'checkmark-circle' : 'ellipse-outline'}
           label={t('workouts.requirement.noJumping')}
           isSelected={filters.isJumpingExcluded}
           onPress={() => changeFilters({ isJumpingExcluded: !filters.isJumpingExcluded })}
@@ -121,7 +121,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
     paddingVertical: 0,
     borderRadius: radii.round,
   },

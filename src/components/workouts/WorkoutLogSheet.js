@@ -4,7 +4,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
 import { findPlanDay } from '../../domain/workouts/plans';
-import { Divider, ListRow, Row, Sheet } from '../common';
+import { AppText, Divider, ListRow, Row, Sheet } from '../common';
 import DeleteLogButton from '../healthWrites/DeleteLogButton';
 import StartSessionButton from './StartSessionButton';
 import WorkoutLogStats from './WorkoutLogStats';
@@ -22,15 +22,19 @@ export default function WorkoutLogSheet({ log, workout, onClose }) {
   });
 
   const footer = (
-    <Row gap="md" style={styles.actions}>
-      {workout && (
+    <Row gap="md">
+      {workout ? (
         <StartSessionButton
           workout={workout}
           label={t('workouts.log.repeat')}
           onStarted={onClose}
-          style={styles.repeat}
+          style={styles.fill}
           testID="log-repeat"
         />
+      ) : (
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.fill}>
+          {t('workouts.log.workoutDeleted')}
+        </AppText>
       )}
       <DeleteLogButton
         label={t('workouts.log.delete')}
@@ -59,6 +63,5 @@ export default function WorkoutLogSheet({ log, workout, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'flex-end' },
-  repeat: { flex: 1 },
+  fill: { flex: 1 },
 });

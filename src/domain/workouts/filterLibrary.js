@@ -5,7 +5,8 @@ import { EXERCISE_LIBRARY } from './exercises';
 // Diacritics, tatweel, the standalone hamza, direction marks, hyphens and apostrophes.
 const IGNORED_CHARACTERS = /[\u064B-\u065F\u0670\u0640\u0621\u061C\u200B-\u200F'’-]/g;
 const DEFINITE_ARTICLE_PATTERN = /^ال(?=..)/;
-const ENGLISH_PLURAL_PATTERN = /(?<=..)e?s$/;
+// An English plural, or a normalized taa marbuta, which becomes a taa in the dual.
+const SUFFIX_PATTERN = /(?<=...|up)(e?s|ه)$/;
 const STOP_WORD_PATTERN = /(ال)?تما?رين|exercises?/g;
 
 function normalizeSpelling(text) {
@@ -33,7 +34,7 @@ export function filterLibrary({ query = '', bodyArea = null, isJumpingExcluded =
     .replace(STOP_WORD_PATTERN, '')
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => word.replace(DEFINITE_ARTICLE_PATTERN, '').replace(ENGLISH_PLURAL_PATTERN, ''));
+    .map((word) => word.replace(DEFINITE_ARTICLE_PATTERN, '').replace(SUFFIX_PATTERN, ''));
 
   return EXERCISE_LIBRARY.filter((exercise) => {
     if (bodyArea && exercise.bodyArea !== bodyArea) return false;

@@ -9,11 +9,13 @@ import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { MAX_STEP_COUNT } from '../../domain/workouts/steps';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 
 export default function ExercisePickerScreen({ navigation, route }) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const showToast = useToast();
+  const guardProps = useDoubleTapGuard();
   const [selectedKeys, setSelectedKeys] = useState([]);
   const [openExerciseKey, setOpenExerciseKey] = useState(null);
 
@@ -35,6 +37,7 @@ export default function ExercisePickerScreen({ navigation, route }) {
     return (
       <ThumbnailCard
         {...cardProps}
+        {...guardProps}
         role="checkbox"
         aria-checked={isSelected}
         trailing={<Icon name={icon} size={28} color={color} />}

@@ -53,3 +53,11 @@ test('excludes jumping on request', () => {
 test('returns all 60 for a blank query', () => {
   expect(listMatchingKeys({ query: ' ' })).toHaveLength(60);
 });
+
+test('a singular that ends in taa marbuta matches its dual', () => {
+  expect(listMatchingKeys({ query: 'ركبة' })).toContain('knee-push-up');
+});
+
+test('abs does not match abduction', () => {
+  expect(listMatchingKeys({ query: 'abs' })).not.toContain('standing-side-leg-raise');
+});

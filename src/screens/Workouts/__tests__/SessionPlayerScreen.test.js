@@ -62,6 +62,15 @@ test('a double tap on Done completes one of two steps that have no rest between 
   expect(screen.getByText('Exercise 2 of 2')).toBeVisible();
 });
 
+test('a double tap on skip ends only the countdown', async () => {
+  await renderSessionPlayer();
+
+  await pressTestId('session-skip');
+  await pressTestId('session-skip');
+
+  expect(screen.getByTestId('session-exercise')).toHaveTextContent(/Exercise 1 of 2/);
+});
+
 test('quitting a plan day early says how many steps it needs', async () => {
   await renderWorkoutsTab({ tableRows: createEnrollmentRows('beginner-male') });
   await pressTestId('plan-hero-start');
