@@ -41,6 +41,7 @@ export default function StartSessionButton({ workout, label, onStarted, ...butto
       />
       {isConfirming && unfinishedSession && (
         <ConfirmDialog
+          isDestructive
           icon="pause"
           title={t('session.unfinished.title')}
           message={t('session.unfinished.replaceMessage', {
