@@ -1,6 +1,8 @@
 import { getRouteCoordinate } from '../../dev/fakes/simulatedRoute';
 import { captureScreen } from '../support/captureScreen';
 
+const PERSIST_DELAY_MS = 1000;
+
 /** Emits the simulated route from `startM` to `endM` at a varying pace, starting at the clock's time. */
 async function emitRoute(preview, startM, endM, { delaySec = 1, accuracyM = 5 } = {}) {
   const { clockOffsetMs } = await preview.callControl('getState');
@@ -31,7 +33,7 @@ function captureRecording(name, { distanceM, testIDs = [], scenario, prepare }) 
     scenario,
     async navigate(context) {
       await recordWalk(context, distanceM);
-      await prepare?.(context.preview);
+      await prepare?.(context.preview, context.page);
       for (const testID of testIDs) await context.page.getByTestId(testID).click();
     },
   });
@@ -90,6 +92,22 @@ captureRecording('walk-access-lost', {
     await preview.callControl('setPermission', 'location', 'denied');
     await preview.callControl('reopenApp');
   },
+});
+
+captureRecording('walk-interrupted', {
+  distanceM: 600,
+  async prepare(preview, page) {
+    await preview.callControl('setTime', '2027-01-13T21:00:00+03:00');
+    await page.waitForTimeout(PERSIST_DELAY_MS);
+    await page.reload();
+  },
+  testIDs: ['open-walk'],
+});
+
+captureRecording('walk-write-failed', {
+  distanceM: 400,
+  prepare: (preview) => preview.callControl('setHealthStoreMode', 'failing'),
+  testIDs: ['walk-stop', 'health-write-failed'],
 });
 
 captureRecording('walk-summary-gap', {

@@ -2,6 +2,7 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { getActiveSec, getWalkStatus } from '../domain/walk/activeWalk';
 import { getSignalQuality } from '../domain/walk/fixes';
@@ -9,6 +10,7 @@ import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 const CLOCK_POLL_INTERVAL_MS = 250;
+const ACCESS_POLL_INTERVAL_MS = 2000;
 
 function subscribeToClock(listener) {
   const timer = setInterval(listener, CLOCK_POLL_INTERVAL_MS);
@@ -49,6 +51,9 @@ export function useLocationAccess() {
     queryKey: ['locationAccess', foregroundCount],
     queryFn: walk.getLocationAccessState,
     placeholderData: keepPreviousData,
+    // Android's quick settings change location access without a change of the app state.
+    refetchInterval: ({ state }) =>
+      state.status === 'success' && state.data !== 'granted' && ACCESS_POLL_INTERVAL_MS,
     gcTime: 0,
   });
 }
@@ -63,14 +68,18 @@ function useLocationAction(performAction) {
   });
 }
 
-/** Returns the action that shows the system prompt or opens the settings for `accessState`. */
+/** Returns { label, run } of the action that shows the prompt or the settings for `accessState`. */
 export function useLocationRequest(accessState) {
+  const { t } = useLocale();
   const { locationTracker, systemSettings } = useServices().adapters;
   const requestByState = {
     notRequested: locationTracker.requestPermission,
     servicesOff: locationTracker.openLocationSettings,
   };
-  return useLocationAction(requestByState[accessState] ?? systemSettings.openAppSettings);
+  const { run } = useLocationAction(requestByState[accessState] ?? systemSettings.openAppSettings);
+  // Apple's guidelines reserve "Allow" for the system prompt.
+  const labelKey = accessState === 'notRequested' ? 'common.continue' : 'common.openSettings';
+  return { label: t(labelKey), run };
 }
 
 /** Returns the action that starts or resumes a walk. */

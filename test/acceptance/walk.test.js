@@ -85,6 +85,6 @@ test('10 minutes without fixes are reported as a gap with no line across it', as
   });
   await pressControl('Stop');
 
-  expect(screen.getByText(/The route has a gap.*10:00/)).toBeVisible();
+  expect(screen.getByText(/The route has a gap.*10 minutes/)).toBeVisible();
   expect(countDrawnSegments()).toBe(2);
 });

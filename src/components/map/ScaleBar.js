@@ -1,5 +1,6 @@
 // A bar of `width` points, labelled with the `length` that chooseScaleLength returns.
 import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useStyles } from '../../context/ThemeContext';
 import { useSettings } from '../../hooks/useSettings';
@@ -12,7 +13,13 @@ export default function ScaleBar({ length, width, style }) {
 
   return (
     <View style={[styles.scale, style]}>
-      <AppText variant="label" weight="regular" color="onSurfaceVariant" isFixedSize>
+      <AppText
+        variant="label"
+        weight="regular"
+        color="onSurfaceVariant"
+        isFixedSize
+        style={styles.label}
+      >
         {length.unitSize === 'long'
           ? formatDistance(length.lengthM, 0)
           : t(`walk.map.scale.${units}`, { value: length.value })}
@@ -25,5 +32,11 @@ export default function ScaleBar({ length, width, style }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     scale: { alignItems: 'center' },
+    // The route can pass under the label.
+    label: {
+      paddingHorizontal: spacing.xs,
+      borderRadius: radii.round,
+      backgroundColor: colors.background,
+    },
     bar: { height: 6, borderWidth: 1, borderTopWidth: 0, borderColor: colors.onSurfaceVariant },
   });

@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { sizes, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { fitRegion } from '../../domain/walk/mapRegion';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLocationAccess, useWalkState, useWalkStatus } from '../../hooks/useWalk';
 import { Chip, IconButton, Row } from '../common';
@@ -26,6 +27,9 @@ export default function LiveMap({ coveredHeight }) {
   const status = useWalkStatus();
   const isActive = status !== 'idle';
   const isRecording = useLocationAccess().data === 'granted' && status === 'recording';
+  const isNarrowScreen = useIsNarrowScreen();
+  const noTilesKey =
+    isRecording && !isNarrowScreen ? 'walk.map.unavailableWhileRecording' : 'walk.map.unavailable';
   // The camera shows the 'route', follows the 'position', or stays where it was 'panned'.
   const [cameraMode, setCameraMode] = useState('route');
   const isFollowing = cameraMode === 'position';
@@ -47,12 +51,7 @@ export default function LiveMap({ coveredHeight }) {
         testID="walk-close"
       />
       <View style={styles.status}>
-        {!tileSwitch && (
-          <Chip
-            icon="cloud-offline-outline"
-            label={t(isRecording ? 'walk.map.unavailableWhileRecording' : 'walk.map.unavailable')}
-          />
-        )}
+        {!tileSwitch && <Chip icon="cloud-offline-outline" label={t(noTilesKey)} />}
       </View>
       {tileSwitch}
       {isActive ? (

@@ -17,7 +17,7 @@ function WalkStatus() {
   const isPaused = useWalkStatus() === 'paused';
   const wasInterrupted = useWalkState(({ walk }) => walk?.wasInterrupted);
   const { data: accessState = 'granted' } = useLocationAccess();
-  const requestAccess = useLocationRequest(accessState);
+  const accessRequest = useLocationRequest(accessState);
 
   if (accessState !== 'granted') {
     return (
@@ -25,8 +25,8 @@ function WalkStatus() {
         icon="location-outline"
         color="amber"
         message={t('walk.access.lost')}
-        actionLabel={t('walk.access.allow')}
-        onAction={requestAccess.run}
+        actionLabel={accessRequest.label}
+        onAction={accessRequest.run}
       />
     );
   }

@@ -1,64 +1,46 @@
 // Why a walk cannot be recorded in `accessState`, and the action that fixes it.
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useLocationRequest } from '../../hooks/useWalk';
-import { AppText, Button, IconTile, InstructionList } from '../common';
+import { AppText, Button, IconTile, InstructionList, Row } from '../common';
 
 const ICONS = {
-  notRequested: 'navigate',
-  denied: 'lock-closed',
-  approximate: 'locate',
-  servicesOff: 'location',
+  notRequested: { icon: 'map' },
+  denied: { icon: 'lock-closed', color: 'amber' },
+  approximate: { icon: 'locate', color: 'amber' },
+  servicesOff: { icon: 'location', color: 'amber' },
 };
 const INSTRUCTION_NUMBERS = [1, 2];
 
-export default function LocationExplainer({ accessState, onRetry }) {
+export default function LocationExplainer({ accessState }) {
   const { t } = useLocale();
-  const requestAccess = useLocationRequest(accessState);
-  const needsSettings = accessState !== 'notRequested';
+  const accessRequest = useLocationRequest(accessState);
 
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={styles.content} testID="walk-explainer">
-        <View style={styles.explanation}>
-          <IconTile icon={ICONS[accessState]} size={56} />
-          <AppText variant="heading" role="heading" align="center">
+        <Row gap="md">
+          <IconTile {...ICONS[accessState]} />
+          <AppText variant="heading" role="heading" style={styles.title}>
             {t(`walk.access.${accessState}.title`)}
           </AppText>
-          <AppText color="onSurfaceVariant" align="center">
-            {t(`walk.access.${accessState}.message`)}
-          </AppText>
-        </View>
-        {needsSettings && (
-          <View>
-            <InstructionList
-              instructions={INSTRUCTION_NUMBERS.map((number) =>
-                t(`walk.access.${accessState}.${number}`),
-              )}
-            />
-            <Button
-              variant="text"
-              icon="refresh"
-              label={t('common.retry')}
-              onPress={onRetry}
-              isCompact
-              style={styles.retry}
-            />
-          </View>
+        </Row>
+        <AppText color="onSurfaceVariant">{t(`walk.access.${accessState}.message`)}</AppText>
+        {accessState !== 'notRequested' && (
+          <InstructionList
+            instructions={INSTRUCTION_NUMBERS.map((number) =>
+              t(`walk.access.${accessState}.${number}`),
+            )}
+          />
         )}
       </ScrollView>
-      <Button
-        label={t(needsSettings ? 'common.openSettings' : 'walk.access.allow')}
-        onPress={requestAccess.run}
-        testID="walk-allow"
-      />
+      <Button label={accessRequest.label} onPress={accessRequest.run} testID="walk-allow" />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  explanation: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
-  retry: { marginTop: spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+  title: { flex: 1 },
 });

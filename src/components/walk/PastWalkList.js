@@ -11,7 +11,10 @@ export default function PastWalkList({ walkLogs }) {
   const { t, distanceUnit: unit, formatDistanceValue, formatMonthYear, formatNumber } = useLocale();
   const distancesM = walkLogs.map((walkLog) => walkLog.distanceM);
   const totals = [
-    { value: formatNumber(walkLogs.length), label: t('walk.past.count') },
+    {
+      value: formatNumber(walkLogs.length),
+      label: t('walk.past.count', { count: walkLogs.length }),
+    },
     { value: formatDistanceValue(sum(distancesM)), label: t('walk.past.total', { unit }) },
     { value: formatDistanceValue(max(distancesM)), label: t('walk.past.longest', { unit }) },
   ];

@@ -24,11 +24,7 @@ export default function ReadyPanel() {
     <>
       <QueryContent query={accessQuery} skeleton={skeleton}>
         {(accessState) =>
-          isGranted ? (
-            <ReadyMessage />
-          ) : (
-            <LocationExplainer accessState={accessState} onRetry={accessQuery.refetch} />
-          )
+          isGranted ? <ReadyMessage /> : <LocationExplainer accessState={accessState} />
         }
       </QueryContent>
       <Button

@@ -4,7 +4,7 @@ import { useActiveWalk } from '../../hooks/useWalk';
 import { Button, ConfirmDialog } from '../common';
 
 export default function ShortWalkDialog({ onDiscard, onSave, onCancel }) {
-  const { t, formatDistance, formatDuration } = useLocale();
+  const { t, formatDistance } = useLocale();
   const { walk, activeSec } = useActiveWalk();
 
   return (
@@ -14,10 +14,10 @@ export default function ShortWalkDialog({ onDiscard, onSave, onCancel }) {
       title={t('walk.short.title')}
       message={t('walk.short.message', {
         distance: formatDistance(walk.track.distanceM, 2),
-        duration: formatDuration(activeSec),
+        duration: t('walk.minutes', { count: Math.floor(activeSec / 60) }),
       })}
       confirmLabel={t('walk.short.discard')}
-      cancelLabel={t('walk.short.back')}
+      cancelLabel={t('walk.short.resume')}
       onConfirm={onDiscard}
       onCancel={onCancel}
     >

@@ -16,6 +16,7 @@ export default function SplitsCard({ walkLog }) {
   const wholeSplits = splits.filter((split) => !split.isPartial);
   const fastestSplit = wholeSplits.length > 1 && least(wholeSplits, (split) => split.paceSec);
   const minPaceSec = min(splits, (split) => split.paceSec);
+  const remainderM = walkLog.distanceM - wholeSplits.at(-1).endDistanceM;
 
   return (
     <Card testID="walk-splits">
@@ -24,7 +25,9 @@ export default function SplitsCard({ walkLog }) {
         <View key={split.endDistanceM} accessible style={styles.split}>
           <Row>
             <AppText color="onSurfaceVariant">
-              {formatDistance(split.endDistanceM, split.isPartial ? 2 : 0)}
+              {split.isPartial
+                ? t('walk.splits.last', { distance: formatDistance(remainderM, 2) })
+                : formatDistance(split.endDistanceM, 0)}
             </AppText>
             <Row gap="xxs" style={styles.note}>
               {split === fastestSplit && (

@@ -2,7 +2,7 @@
 import { useLocale } from '../../context/LocaleContext';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useWalkPolyline } from '../../hooks/useWalk';
-import { Card, EmptyState, ErrorState, LoadingState, SkeletonBlock } from '../common';
+import { LoadingState, Notice, SkeletonBlock } from '../common';
 import FinishedRoute, { FINISHED_ROUTE_HEIGHT } from './FinishedRoute';
 
 export default function StoredRoute({ walkLog }) {
@@ -19,20 +19,13 @@ export default function StoredRoute({ walkLog }) {
     );
   }
   return (
-    <Card>
-      {isError ? (
-        <ErrorState title={t('walk.route.error')} onRetry={refetch} />
-      ) : (
-        <EmptyState
-          icon="map"
-          color="blue"
-          title={t('walk.route.missing')}
-          message={t('walk.route.missingReason', { storeName })}
-          actionLabel={t('common.retry')}
-          onAction={refetch}
-          testID="walk-route-missing"
-        />
-      )}
-    </Card>
+    <Notice
+      icon="map-outline"
+      color={isError ? 'amber' : 'blue'}
+      message={t(isError ? 'walk.route.error' : 'walk.route.missing', { storeName })}
+      actionLabel={t('common.retry')}
+      onAction={() => refetch()}
+      testID="walk-route-missing"
+    />
   );
 }

@@ -1,6 +1,7 @@
 // Pause or resume, and stop. Stopping saves at once, except that a short walk is offered for discard.
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
@@ -54,7 +55,7 @@ export default function WalkControls({ onDiscarded }) {
         <ShortWalkDialog
           onDiscard={() => answerOffer(discard)}
           onSave={() => answerOffer(save)}
-          onCancel={() => setIsDiscardOffered(false)}
+          onCancel={() => answerOffer(resume)}
         />
       )}
     </Row>
@@ -62,6 +63,6 @@ export default function WalkControls({ onDiscarded }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexGrow: 4, flexShrink: 1 },
-  stop: { flexGrow: 1, alignSelf: 'stretch' },
+  toggle: { flexGrow: 3, flexShrink: 1, paddingHorizontal: spacing.sm },
+  stop: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

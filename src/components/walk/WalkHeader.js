@@ -7,7 +7,7 @@ import { StackHeader } from '../common';
 import DeleteLogButton from '../healthWrites/DeleteLogButton';
 
 export default function WalkHeader({ walkLog, onBack, ...headerProps }) {
-  const { t, formatFullDate, formatTimeOfDay } = useLocale();
+  const { t, formatDayMonth, formatTimeOfDay } = useLocale();
   const { walk } = useServices();
   const startTime = new Date(walkLog.startedAt);
 
@@ -15,7 +15,7 @@ export default function WalkHeader({ walkLog, onBack, ...headerProps }) {
     <StackHeader
       title={t(`walk.name.${getDayPeriod(startTime)}`)}
       subtitle={t('common.joined', {
-        first: formatFullDate(walkLog.date),
+        first: formatDayMonth(walkLog.date),
         second: formatTimeOfDay(startTime),
       })}
       onBack={onBack}

@@ -9,13 +9,14 @@ import SplitsCard from './SplitsCard';
 /** `children` go between the totals and the splits. */
 export default function WalkReport({ walkLog, children }) {
   const locale = useLocale();
-  const { t, formatNumber, formatDuration } = locale;
+  const { t, formatNumber } = locale;
   const { duration, pace, steps } = formatWalkStats(walkLog, locale, useSettings().units);
   const energy = {
     value: formatNumber(walkLog.kcal),
     label: t('common.estimated', { label: t('common.kcalUnit') }),
     testID: 'walk-kcal',
   };
+  const gapDuration = t('walk.minutes', { count: Math.round(walkLog.gapSec / 60) });
 
   return (
     <>
@@ -39,7 +40,7 @@ export default function WalkReport({ walkLog, children }) {
         <Notice
           icon="cellular-outline"
           color="amber"
-          message={t('walk.gap', { duration: formatDuration(walkLog.gapSec) })}
+          message={t('walk.gap', { duration: gapDuration })}
           testID="walk-gap"
         />
       )}

@@ -47,7 +47,7 @@ export function createWalkService(services) {
     if (times.length === previousWalk.splitTimes[units].length) return;
     const { t } = settings.getLocale();
     const minutes = Math.round((times.at(-1) - (times.at(-2) ?? 0)) / 60);
-    const duration = t('walk.cue.minutes', { count: minutes });
+    const duration = t('walk.minutes', { count: minutes });
     cues.playCue('success', t(`walk.cue.${units}`, { number: times.length, duration }));
   }
 

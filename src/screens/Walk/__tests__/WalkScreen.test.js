@@ -46,7 +46,7 @@ describe('ready', () => {
 
   test('enables Start after the permission prompt', async () => {
     await openWalk({ permissions: { location: 'notRequested' } });
-    await pressControl('Allow location');
+    await pressControl('Continue');
     expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
   });
 
@@ -54,6 +54,13 @@ describe('ready', () => {
     const { controls } = await openWalk({ permissions: { location: 'denied' } });
     controls.setPermission('location', 'granted');
     await performAction(controls.reopenApp);
+    expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+  });
+
+  test('enables Start when location services are turned on in the foreground', async () => {
+    const { controls } = await openWalk({ permissions: { location: 'servicesOff' } });
+    controls.setPermission('location', 'granted');
+    await advanceClock(2000);
     expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
   });
 
@@ -95,6 +102,13 @@ describe('live', () => {
     expect(screen.getByText(/closed during your walk/)).toBeVisible();
   });
 
+  test('resumes a short walk when the discard offer is declined', async () => {
+    const { controls } = await recordWalk(60);
+    await pressControl('Stop');
+    await pressControl('Keep walking');
+    expect(controls.getState().isTrackingLocation).toBe(true);
+  });
+
   test('saves a short walk on request', async () => {
     const { controls } = await recordWalk(60);
     await pressControl('Stop');
@@ -107,7 +121,7 @@ describe('summary', () => {
   test('shows miles and their splits in imperial units', async () => {
     await recordWalk(2000, { settings: { units: 'imperial' } });
     await pressControl('Stop');
-    expect(screen.getByTestId('walk-splits')).toHaveTextContent(/1 mi.20:07.1\.24 mi/);
+    expect(screen.getByTestId('walk-splits')).toHaveTextContent(/1 mi.20:07.Last 0\.24 mi/);
   });
 
   test('retries a failed health store write', async () => {
@@ -154,7 +168,7 @@ describe('past walks', () => {
   test('shows the figures of a walk whose route is missing', async () => {
     await openPastWalks(1);
     await pressControl('Morning walk, Tuesday 12 January, 2.00 km, 25 min');
-    expect(screen.getByText('Route unavailable')).toBeVisible();
+    expect(screen.getByText(/didn’t find this route/)).toBeVisible();
     expect(screen.getByTestId('walk-pace')).toHaveTextContent(/12:30/);
   });
 });
