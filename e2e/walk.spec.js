@@ -65,16 +65,32 @@ test.describe('with emitted locations', () => {
   });
 });
 
-test('a double tap on Start does not pause the walk', async ({ page, preview }) => {
-  await preview.openScenario({ settings: { language: 'en' } });
-  await page.getByTestId('open-walk').click();
-  await page.getByTestId('walk-start').click();
+test.describe('a double tap', () => {
+  async function tapTwice(page, testID) {
+    await page.getByTestId(testID).click();
+    await page.waitForTimeout(100);
+    await page.mouse.down();
+    await page.mouse.up();
+  }
 
-  await page.waitForTimeout(100);
-  await page.mouse.down();
-  await page.mouse.up();
+  test.beforeEach(async ({ page, preview }) => {
+    await preview.openScenario({ settings: { language: 'en' } });
+    await page.getByTestId('open-walk').click();
+  });
 
-  await expect(page.getByTestId('walk-pause')).toBeVisible();
+  test('on Start does not pause the walk', async ({ page }) => {
+    await tapTwice(page, 'walk-start');
+
+    await expect(page.getByTestId('walk-pause')).toBeEnabled();
+  });
+
+  test('on Pause does not resume the walk', async ({ page }) => {
+    await page.getByTestId('walk-start').click();
+
+    await tapTwice(page, 'walk-pause');
+
+    await expect(page.getByTestId('walk-resume')).toBeEnabled();
+  });
 });
 
 test('a started walk moves by itself in a named scenario, and survives a reload', async ({

@@ -43,7 +43,7 @@ test('a pause counts neither its time nor its displacement', async () => {
   await performAction(() =>
     emitStraightWalk(app, { northM: 200, distanceM: 2000, durationSec: 600 }),
   );
-  await pressControl('Resume');
+  await pressGuardedButton('Resume');
   await performAction(() => emitStraightWalk(app, { northM: 2200, distanceM: 200 }));
   await pressControl('Stop');
 

@@ -15,6 +15,7 @@ export default function WalkControls({ onDiscarded }) {
   const { walk } = useServices();
   const isPaused = useWalkStatus() === 'paused';
   const pauseGuardProps = useDoubleTapGuard(!isPaused);
+  const resumeGuardProps = useDoubleTapGuard(isPaused);
   const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const resume = useRecordingStart();
   const stop = useAction(walk.stopWalk, { onSuccess: (isSaved) => setIsDiscardOffered(!isSaved) });
@@ -37,7 +38,7 @@ export default function WalkControls({ onDiscarded }) {
         isDisabled={isEnding}
         isLoading={resume.isPending}
         style={styles.toggle}
-        {...pauseGuardProps}
+        {...(isPaused ? resumeGuardProps : pauseGuardProps)}
         {...toggleProps}
       />
       <Button

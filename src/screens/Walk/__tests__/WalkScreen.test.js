@@ -32,7 +32,7 @@ async function openPastWalks(walkCount, scenario) {
 
 describe('ready', () => {
   test.each([
-    ['denied', 'Your route needs location access', 'appSettings'],
+    ['denied', 'Location access is off', 'appSettings'],
     ['approximate', 'Precise location is off', 'appSettings'],
     ['servicesOff', 'Location services are off', 'locationSettings'],
   ])('explains the %s state and disables Start', async (location, title, expectedPage) => {
