@@ -6,6 +6,7 @@ const MIN_NOISE_RADIUS_M = 12;
 const MIN_DISPLACEMENT_M = 10;
 const DISPLACEMENT_ACCURACY_RATIO = 0.7;
 const MIN_STOP_DURATION_MS = 25000;
+const MIN_CONFIRMING_SPEED_MPS = 0.8;
 const SMOOTHING_TIME_MS = 5000;
 const MAX_UNSMOOTHED_SPEED_MPS = 1.6;
 
@@ -35,12 +36,13 @@ export function measureDetourM({ anchorFix, smoothedFix }, viaFix) {
 /**
  * Returns the positions that the anchor moves through: none, smoothedFix, or turnFix and smoothedFix.
  * `dwellMs` is how long the earlier fixes stayed near the anchor. Drift grows with time, so a longer
- * dwell takes a longer detour to be a turn, and a stop takes a longer displacement to end.
+ * dwell takes a longer detour to be a turn, and a stop takes a longer displacement to end, unless
+ * the optional `reportedSpeedMps` confirms the movement.
  */
-export function listNextAnchors(track, dwellMs) {
+export function listNextAnchors(track, dwellMs, reportedSpeedMps) {
   const { anchorFix, turnFix, smoothedFix, hasMoved } = track;
   const dwellRatio = Math.min(1, dwellMs / MIN_STOP_DURATION_MS);
-  const isMoving = hasMoved && dwellRatio < 1;
+  const isMoving = (hasMoved && dwellRatio < 1) || reportedSpeedMps >= MIN_CONFIRMING_SPEED_MPS;
   const minDisplacementM = isMoving
     ? Math.max(MIN_DISPLACEMENT_M, DISPLACEMENT_ACCURACY_RATIO * smoothedFix.accuracyM)
     : getNoiseRadiusM(anchorFix, smoothedFix);

@@ -77,7 +77,7 @@ function moveAnchor({ track, points }, fix) {
   track.anchorDistanceM += measureDistanceM(anchorFix, fix);
 }
 
-function acceptFix(draft, fix) {
+function acceptFix(draft, fix, reportedSpeedMps) {
   const { track } = draft;
   const previousFix = track.smoothedFix;
   track.acceptedFix = fix;
@@ -90,7 +90,8 @@ function acceptFix(draft, fix) {
   track.smoothedFix = smoothFix(previousFix, fix);
   track.turnFix = greatest([previousFix, track.turnFix], (viaFix) => measureDetourM(track, viaFix));
   const dwellMs = previousFix.timeMs - track.anchorFix.timeMs;
-  for (const nextAnchor of listNextAnchors(track, dwellMs)) moveAnchor(draft, nextAnchor);
+  const nextAnchors = listNextAnchors(track, dwellMs, reportedSpeedMps);
+  for (const nextAnchor of nextAnchors) moveAnchor(draft, nextAnchor);
   if (!track.hasMoved) return;
   // Around the anchor only the farthest fix counts, so drift does not accumulate.
   const distanceM = track.anchorDistanceM + measureDistanceM(track.anchorFix, fix);
@@ -160,7 +161,7 @@ export function addFixToTrack(track, { reportedSpeedMps, ...fix }) {
     draft.track.hasReportedSpeed ||= reportedSpeedMps >= MIN_WALKING_SPEED_MPS;
     if (isAtRest(draft.track, fix, reportedSpeedMps)) return;
     if (isOutlier(draft.track, fix)) bufferOutlier(draft, fix);
-    else acceptFix(draft, fix);
+    else acceptFix(draft, fix, reportedSpeedMps);
   });
 }
 

@@ -30,6 +30,14 @@ test.each([0, -1])('measures a walk whose reported speed is always %i', (reporte
   expect(measureTrackM(addReportedSpeed(WALK_FIXES, reportedSpeedMps))).toBeCloseTo(400, 0);
 });
 
+test('measures 40 m out and back at an accuracy of 22 m when a walking speed is reported', () => {
+  const fixes = [{ distanceM: 40 }, { startMs: 30000, northM: 40, distanceM: -40 }].flatMap(
+    (options) => createStraightWalk({ ...options, durationSec: 30, intervalSec: 2, accuracyM: 22 }),
+  );
+
+  expect(measureTrackM(addReportedSpeed(fixes, 1.3))).toBeCloseTo(80, 0);
+});
+
 test('loses at most 35 m when the phone stops reporting a speed during a walk', () => {
   const fixes = [
     ...addReportedSpeed(WALK_FIXES.slice(0, 30), 1.3),
