@@ -6,6 +6,7 @@ import DirectionRoot from './src/components/common/DirectionRoot';
 import ErrorBoundary from './src/components/common/ErrorBoundary';
 import FatalError from './src/components/common/FatalError';
 import ToastProvider from './src/components/common/ToastProvider';
+import TouchBlockerProvider from './src/components/common/TouchBlockerProvider';
 import AppProviders from './src/context/AppProviders';
 import { useStartup } from './src/hooks/useStartup';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -21,8 +22,10 @@ export default function App({ adapters }) {
           <DirectionRoot>
             <ErrorBoundary logger={adapters.logger}>
               <ToastProvider>
-                <RootNavigator />
-                <CelebrationHost />
+                <TouchBlockerProvider>
+                  <RootNavigator />
+                  <CelebrationHost />
+                </TouchBlockerProvider>
               </ToastProvider>
             </ErrorBoundary>
           </DirectionRoot>

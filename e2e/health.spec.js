@@ -65,3 +65,24 @@ test('a horizontal drag inspects the reading where it ends', async ({ page, prev
 
   await expect(page.getByTestId('heart-rate-readout')).toHaveText(/^66/);
 });
+
+test('the second tap of a double tap on Save does not open another sheet', async ({
+  page,
+  preview,
+}) => {
+  await preview.openScenario({ name: 'returning-user', settings: { language: 'en' } });
+  for (const testID of ['tab-health', 'open-weight', 'weight-add']) {
+    await page.getByTestId(testID).click();
+  }
+  await page.getByTestId('weight-input').fill('90');
+  await page.getByTestId('weight-save').hover();
+
+  await page.getByTestId('weight-save').evaluate(async (button) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    button.click();
+    while (button.isConnected) await new Promise(requestAnimationFrame);
+    document.elementFromPoint(x + width / 2, y + height / 2).click();
+  });
+
+  await expect(page.getByTestId('weight-input')).toBeHidden();
+});

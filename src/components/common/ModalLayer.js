@@ -5,6 +5,7 @@ import { createContext, useContext, useEffect, useLayoutEffect, useState } from 
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStyles } from '../../context/ThemeContext';
+import { useTouchBlocker } from '../../context/TouchBlockerContext';
 import { useCelebrationSuspension } from '../../hooks/useCelebrations';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import DirectionRoot from './DirectionRoot';
@@ -47,6 +48,10 @@ function LayerStack({ rootLayer }) {
   const topLayer = layers.at(-1);
   // A celebration would be drawn under the modal.
   useCelebrationSuspension();
+  const blockTouches = useTouchBlocker();
+  useLayoutEffect(() => {
+    return () => blockTouches();
+  }, [blockTouches]);
 
   return (
     <Modal
