@@ -12,6 +12,7 @@ function createLocale({ language, sex, numberingSystem, units }, is24HourClock) 
   return {
     t,
     language,
+    numberingSystem,
     isRtl: language === 'ar',
     direction: language === 'ar' ? 'rtl' : 'ltr',
     distanceUnit,

@@ -17,7 +17,7 @@ function getCounterFontSize(steps) {
 /** Test IDs are `<testIDPrefix>-rings`, `-steps` and `-walking-minutes`. */
 export default function ActivityRings({ date, onPress, testIDPrefix }) {
   const { t, formatNumber } = useLocale();
-  const { minutesGoal, numberingSystem } = useSettings();
+  const { minutesGoal } = useSettings();
   const { steps, stepGoal, walkingMinutes, isWalkingMinutesEstimated } = useDaySummary(date);
 
   const minutes = t('today.minutesProgress', {
@@ -45,10 +45,7 @@ export default function ActivityRings({ date, onPress, testIDPrefix }) {
             variant="counter"
             isFixedSize
             testID={`${testIDPrefix}-steps`}
-            style={[
-              { fontSize: getCounterFontSize(steps) },
-              numberingSystem === 'arab' && styles.proportionalDigits,
-            ]}
+            style={{ fontSize: getCounterFontSize(steps) }}
           >
             {formatNumber(steps)}
           </AppText>
@@ -72,6 +69,4 @@ export default function ActivityRings({ date, onPress, testIDPrefix }) {
 
 const styles = StyleSheet.create({
   rings: { alignSelf: 'center' },
-  // Tabular Arabic-Indic zeros are so far apart that they read as separate numbers.
-  proportionalDigits: { fontVariant: ['proportional-nums'] },
 });

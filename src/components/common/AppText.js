@@ -5,8 +5,8 @@ import { fontFamilies, typography } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 
-// Tabular Arabic-Indic digits are too wide for other text, where they read as separate numbers.
-const TABULAR_VARIANTS = ['timer', 'counter'];
+// Tabular Arabic-Indic digits are so far apart that they read as separate numbers outside a timer.
+const TABULAR_VARIANTS = { latn: ['timer', 'counter'], arab: ['timer'] };
 
 /**
  * `variant` is a key of `typography`, `color` a key of `colors` and `align` 'start', 'center' or
@@ -22,7 +22,7 @@ export default function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
-  const { direction } = useLocale();
+  const { direction, numberingSystem } = useLocale();
   const { fontSize, lineHeight, maxScale } = typography[variant];
 
   return (
@@ -32,7 +32,7 @@ export default function AppText({
       style={[
         isFixedSize ? { fontSize, lineHeight } : sizeStyles[variant],
         styles[align],
-        TABULAR_VARIANTS.includes(variant) && styles.tabularDigits,
+        TABULAR_VARIANTS[numberingSystem].includes(variant) && styles.tabularDigits,
         { color: colors[color], fontFamily: fontFamilies[weight], writingDirection: direction },
         style,
       ]}
