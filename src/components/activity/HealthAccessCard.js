@@ -8,7 +8,7 @@ import { useActivityStatus } from '../../hooks/useActivity';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import MiniRing from '../charts/MiniRing';
-import { AppText, Button, Card, Icon, InstructionList } from '../common';
+import { Button, Card, CenteredMessage, Icon, InstructionList } from '../common';
 
 function LockedRings() {
   const scale = useIsNarrowScreen() ? 0.55 : 1;
@@ -48,12 +48,7 @@ export default function HealthAccessCard({ permissionTexts, testID }) {
     <Card latticeColor="accent" testID={testID}>
       <View style={styles.explanation}>
         <LockedRings />
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {message}
-        </AppText>
+        <CenteredMessage title={title} message={message} />
       </View>
       {accessState === 'denied' && (
         <InstructionList

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
+import CenteredMessage from './CenteredMessage';
 import IconTile from './IconTile';
 import ModalLayer from './ModalLayer';
 
@@ -30,12 +30,7 @@ export default function ConfirmDialog({
       <Card style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.question}>
           <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} size={56} />
-          <AppText variant="heading" role="heading" align="center">
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant" align="center">
-            {message}
-          </AppText>
+          <CenteredMessage title={title} message={message} />
         </ScrollView>
         <View style={styles.actions}>
           <Button

@@ -1,8 +1,8 @@
 // Explains why there is nothing to show, with at most one action.
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import AppText from './AppText';
 import Button from './Button';
+import CenteredMessage from './CenteredMessage';
 import IconTile from './IconTile';
 
 export default function EmptyState({ icon, color, title, message, actionLabel, onAction, testID }) {
@@ -10,12 +10,7 @@ export default function EmptyState({ icon, color, title, message, actionLabel, o
     <View testID={testID} style={styles.container}>
       <IconTile icon={icon} color={color} size={56} />
       <View style={styles.texts}>
-        <AppText variant="cardTitle" role="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {message}
-        </AppText>
+        <CenteredMessage titleVariant="cardTitle" title={title} message={message} />
       </View>
       {onAction && <Button isCompact label={actionLabel} onPress={onAction} />}
     </View>

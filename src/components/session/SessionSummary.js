@@ -6,7 +6,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { getPlanProgress } from '../../domain/workouts/enrollment';
 import { getLocalizedField } from '../../domain/workouts/localizedField';
 import ConfettiBurst from '../celebrations/ConfettiBurst';
-import { AppText, Card, CardHeader, Icon, Notice, StarHero } from '../common';
+import { Card, CardHeader, CenteredMessage, Icon, Notice, StarHero } from '../common';
 import HealthWriteNotice from '../healthWrites/HealthWriteNotice';
 import PlanProgressBar from '../plans/PlanProgressBar';
 import WorkoutLogStats from '../workouts/WorkoutLogStats';
@@ -48,12 +48,11 @@ export default function SessionSummary({ summary }) {
         </Animated.View>
       </View>
       <View style={styles.titles}>
-        <AppText variant="title" role="heading" align="center">
-          {t(`session.summary.title.${outcome}`)}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {formatLogName(log, locale)}
-        </AppText>
+        <CenteredMessage
+          titleVariant="title"
+          title={t(`session.summary.title.${outcome}`)}
+          message={formatLogName(log, locale)}
+        />
       </View>
       <Card style={styles.stats}>
         <WorkoutLogStats log={log} stepCount={stepCount} />

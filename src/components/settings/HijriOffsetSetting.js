@@ -1,13 +1,13 @@
 // hijriOffsetDays, chosen by picking today's Hijri date.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getHijriDate } from '../../domain/hijri';
 import { SETTING_VALUES } from '../../domain/settings';
 import { useToday } from '../../hooks/useClock';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
-import { AppText, Button, ChoiceTile, ListRow, Sheet } from '../common';
+import { Button, ChoiceRow, ListRow, Sheet } from '../common';
 
 export default function HijriOffsetSetting() {
   const { t, formatHijriDayMonth } = useLocale();
@@ -22,20 +22,14 @@ export default function HijriOffsetSetting() {
     const isSelected = offsetDays === hijriOffsetDays;
     const description = t(`settings.hijri.offsets.${offsetDays}`);
     return (
-      <ChoiceTile
+      <ChoiceRow
         key={offsetDays}
+        title={formatToday(offsetDays)}
+        detail={description}
         label={t('common.joined', { first: formatToday(offsetDays), second: description })}
         isSelected={isSelected}
         onPress={() => updateSettings.run({ hijriOffsetDays: offsetDays })}
-        style={styles.option}
-      >
-        <AppText weight="bold" color={isSelected ? 'accent' : 'onSurface'}>
-          {formatToday(offsetDays)}
-        </AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {description}
-        </AppText>
-      </ChoiceTile>
+      />
     );
   }
 
@@ -67,12 +61,4 @@ export default function HijriOffsetSetting() {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  option: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    minHeight: sizes.button,
-  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { formatPeriodName } from '../../i18n/periodFormatters';
-import { AppText, ChoiceTile, Sheet } from '../common';
+import { ChoiceRow, Sheet } from '../common';
 
 const MAX_WEEK_COUNT = 8;
 
@@ -13,21 +13,15 @@ function PeriodOption({ period, range, isSelected, onPress }) {
   const stepsText = locale.t('common.steps', { count: range.totalSteps });
 
   return (
-    <ChoiceTile
+    <ChoiceRow
+      title={periodName}
+      detail={stepsText}
       label={periodName}
       accessibilityHint={stepsText}
       isSelected={isSelected}
       onPress={onPress}
-      style={styles.option}
       testID={`story-period-${range.startDate}`}
-    >
-      <AppText weight="bold" color={isSelected ? 'accent' : 'onSurface'}>
-        {periodName}
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {stepsText}
-      </AppText>
-    </ChoiceTile>
+    />
   );
 }
 
@@ -58,11 +52,4 @@ export default function PeriodPickerSheet({ period, ranges, selectedRange, onSel
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  option: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
 });

@@ -5,7 +5,7 @@ import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSignalQuality } from '../../hooks/useWalk';
-import { AppText } from '../common';
+import { CenteredMessage } from '../common';
 import SignalChip from './SignalChip';
 
 export default function ReadyMessage() {
@@ -16,12 +16,11 @@ export default function ReadyMessage() {
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.message}>
       <SignalChip />
-      <AppText variant="title" role="heading" align="center">
-        {t('walk.ready.title')}
-      </AppText>
-      <AppText color="onSurfaceVariant" align="center">
-        {t(isSignalWeak ? 'walk.ready.weakSignal' : 'walk.ready.message')}
-      </AppText>
+      <CenteredMessage
+        titleVariant="title"
+        title={t('walk.ready.title')}
+        message={t(isSignalWeak ? 'walk.ready.weakSignal' : 'walk.ready.message')}
+      />
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 // The main card of a weight screen that has no chart to lead with.
-import { AppText, Card, Icon, StarHero } from '../common';
+import { Card, CenteredMessage, Icon, StarHero } from '../common';
 
 export default function WeightHero({ icon, title, message, testID, children }) {
   return (
@@ -7,12 +7,7 @@ export default function WeightHero({ icon, title, message, testID, children }) {
       <StarHero color="cyan">
         <Icon name={icon} size={64} color="cyan" />
       </StarHero>
-      <AppText variant="heading" role="heading" align="center">
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant" align="center">
-        {message}
-      </AppText>
+      <CenteredMessage title={title} message={message} />
       {children}
     </Card>
   );

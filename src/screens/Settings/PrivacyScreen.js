@@ -1,6 +1,14 @@
 // What the app stores and where. Health Connect opens it as the privacy policy, also before onboarding.
 import { StyleSheet } from 'react-native';
-import { AppText, Card, IconTile, ListRow, Screen, StackHeader } from '../../components/common';
+import {
+  AppText,
+  Card,
+  CenteredMessage,
+  IconTile,
+  ListRow,
+  Screen,
+  StackHeader,
+} from '../../components/common';
 import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
@@ -49,12 +57,10 @@ export default function PrivacyScreen() {
     <Screen header={<StackHeader title={t('settings.privacy.title')} />}>
       <Card latticeColor="accent" style={styles.hero}>
         <IconTile icon="shield-checkmark" size={64} />
-        <AppText variant="heading" role="heading" align="center">
-          {t('settings.privacy.heading')}
-        </AppText>
-        <AppText color="onSurfaceVariant" align="center">
-          {t('settings.privacy.message')}
-        </AppText>
+        <CenteredMessage
+          title={t('settings.privacy.heading')}
+          message={t('settings.privacy.message')}
+        />
       </Card>
       {SECTIONS.map(renderSection)}
     </Screen>
