@@ -20,7 +20,7 @@ export function useEnrollmentsQuery() {
   });
 }
 
-/** Its data is { logs, monthlyTotals }: the newest `limit` logs, and the totals of every log. */
+/** The newest `limit` logs, the monthly totals of every log, and the custom workouts they can name. */
 export function useWorkoutLogsQuery(limit) {
   const { workouts } = useServices();
   return useDatabaseQuery({
@@ -28,8 +28,9 @@ export function useWorkoutLogsQuery(limit) {
     queryFn: async () => ({
       logs: await workouts.listWorkoutLogs(limit),
       monthlyTotals: await workouts.listMonthlyTotals(),
+      customWorkouts: await workouts.listCustomWorkouts(),
     }),
-    tableNames: ['workout_logs'],
+    tableNames: ['workout_logs', 'custom_workouts'],
     placeholderData: keepPreviousData,
   });
 }

@@ -20,7 +20,7 @@ import WorkoutLogSheet from '../../components/workouts/WorkoutLogSheet';
 import { useLocale } from '../../context/LocaleContext';
 import { findBundledWorkout } from '../../domain/workouts/bundledWorkouts';
 import { toDisplayMinutes } from '../../domain/workouts/steps';
-import { useCustomWorkoutsQuery, useWorkoutLogsQuery } from '../../hooks/useWorkouts';
+import { useWorkoutLogsQuery } from '../../hooks/useWorkouts';
 
 // The rows that fit below the totals on an 844-point screen.
 const INITIAL_ROW_COUNT = 8;
@@ -58,14 +58,14 @@ function LogTotals({ monthlyTotals }) {
 
 export default function WorkoutLogScreen({ navigation }) {
   const { t, language, formatMonthYear } = useLocale();
-  const { data: customWorkouts } = useCustomWorkoutsQuery();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useWorkoutLogsQuery(limit);
   const hasNextPage = query.data?.logs.length === limit;
   const rows = useMemo(() => (query.data ? listRows(query.data) : []), [query.data]);
   const [openLog, setOpenLog] = useState(null);
   const findWorkout = ({ workoutId }) =>
-    findBundledWorkout(workoutId, language) ?? customWorkouts?.find(({ id }) => id === workoutId);
+    findBundledWorkout(workoutId, language) ??
+    query.data?.customWorkouts.find(({ id }) => id === workoutId);
 
   function renderRow({ item: { log, month, logCount } }) {
     if (log) {
@@ -102,6 +102,7 @@ export default function WorkoutLogScreen({ navigation }) {
         data={rows}
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
+        onEndReachedThreshold={2}
         onEndReached={() => hasNextPage && setLimit(limit + PAGE_SIZE)}
         ListHeaderComponent={
           rows.length > 0 ? <LogTotals monthlyTotals={query.data.monthlyTotals} /> : null
