@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import Button from './Button';
 import Card from './Card';
 import CenteredMessage from './CenteredMessage';
@@ -23,14 +24,21 @@ export default function ConfirmDialog({
   children,
 }) {
   const { t } = useLocale();
+  const isNarrowScreen = useIsNarrowScreen();
   const guardProps = useDoubleTapGuard(isDestructive);
 
   return (
     <ModalLayer label={title} onClose={onCancel} style={styles.layer}>
       <Card style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.question}>
-          <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} size={56} />
-          <CenteredMessage title={title} message={message} />
+        <ScrollView persistentScrollbar bounces={false} contentContainerStyle={styles.question}>
+          {!isNarrowScreen && (
+            <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} size={56} />
+          )}
+          <CenteredMessage
+            titleVariant={isNarrowScreen ? 'cardTitle' : 'heading'}
+            title={title}
+            message={message}
+          />
         </ScrollView>
         <View style={styles.actions}>
           <Button
@@ -55,7 +63,7 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  layer: { justifyContent: 'center', padding: spacing.xl },
+  layer: { justifyContent: 'center', padding: spacing.lg },
   dialog: { maxHeight: '90%', gap: spacing.lg, borderRadius: radii.sheet },
   question: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   actions: { gap: spacing.sm },
