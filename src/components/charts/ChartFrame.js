@@ -8,7 +8,7 @@ import { spacing, typography } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { AppText } from '../common';
+import { AppText, DeferredContent } from '../common';
 
 const TICK_COUNT = 3;
 const LABEL_HEIGHT = typography.label.lineHeight;
@@ -105,7 +105,9 @@ export default function ChartFrame({
             );
           })}
         </View>
-        <View style={styles.overlay}>{renderOverlay({ width })}</View>
+        <View style={styles.overlay}>
+          <DeferredContent>{renderOverlay({ width })}</DeferredContent>
+        </View>
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-// Mounts `children` in an interruptible render after the first one, for content below the viewport.
+// Mounts `children` in an interruptible render after the first one, for content that is not in view.
 import { useDeferredValue } from 'react';
 
 export default function DeferredContent({ children }) {

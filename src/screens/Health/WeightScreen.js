@@ -12,6 +12,9 @@ import { useAction } from '../../hooks/useAction';
 import { useSampleRefresh, useWeightHistory } from '../../hooks/useHealth';
 import { useHealthStoreName } from '../../hooks/useHealthStoreName';
 
+// The rows start below the chart and the plan, so few of them are in view.
+const INITIAL_ROW_COUNT = 4;
+
 function WeightOverview({ history: { days, entries } }) {
   const { t, formatNumber } = useLocale();
   const storeName = useHealthStoreName();
@@ -56,6 +59,7 @@ export default function WeightScreen() {
     >
       <CardList
         data={entries}
+        initialNumToRender={INITIAL_ROW_COUNT}
         keyExtractor={(entry) => entry.id}
         refreshing={refresh.isPending}
         onRefresh={refresh.run}

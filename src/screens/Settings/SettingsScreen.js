@@ -1,5 +1,5 @@
 // Every setting, in groups. A change applies at once.
-import { Screen, StackHeader } from '../../components/common';
+import { DeferredContent, Screen, StackHeader } from '../../components/common';
 import AppIconPicker from '../../components/settings/AppIconPicker';
 import ChoiceSetting from '../../components/settings/ChoiceSetting';
 import GoalCards from '../../components/settings/GoalCards';
@@ -27,32 +27,34 @@ export default function SettingsScreen() {
         <ChoiceSetting name="units" icon="speedometer" iconColor="cyan" />
         <HijriOffsetSetting />
       </RowGroup>
-      <RowGroup title={t('settings.groups.workouts')} footnote={t('settings.sex.footnote')}>
-        <ChoiceSetting name="sex" icon="barbell" iconColor="orange" />
-        <ToggleSetting name="isSoundEnabled" icon="volume-medium" iconColor="blue" />
-        <ToggleSetting name="isVoiceEnabled" icon="chatbubble-ellipses" iconColor="purple" />
-      </RowGroup>
-      <RowGroup title={t('settings.groups.data')}>
-        <LinkRow
-          routeName="Permissions"
-          icon="key"
-          iconColor="amber"
-          title={t('settings.permissions.title')}
-        />
-        <LinkRow routeName="Backup" icon="cloud" iconColor="blue" title={t('backup.title')} />
-        <LinkRow
-          routeName="Privacy"
-          icon="shield-checkmark"
-          iconColor="green"
-          title={t('settings.privacy.title')}
-        />
-        <LinkRow
-          routeName="About"
-          icon="information-circle"
-          iconColor="onSurfaceVariant"
-          title={t('settings.about.title')}
-        />
-      </RowGroup>
+      <DeferredContent>
+        <RowGroup title={t('settings.groups.workouts')} footnote={t('settings.sex.footnote')}>
+          <ChoiceSetting name="sex" icon="barbell" iconColor="orange" />
+          <ToggleSetting name="isSoundEnabled" icon="volume-medium" iconColor="blue" />
+          <ToggleSetting name="isVoiceEnabled" icon="chatbubble-ellipses" iconColor="purple" />
+        </RowGroup>
+        <RowGroup title={t('settings.groups.data')}>
+          <LinkRow
+            routeName="Permissions"
+            icon="key"
+            iconColor="amber"
+            title={t('settings.permissions.title')}
+          />
+          <LinkRow routeName="Backup" icon="cloud" iconColor="blue" title={t('backup.title')} />
+          <LinkRow
+            routeName="Privacy"
+            icon="shield-checkmark"
+            iconColor="green"
+            title={t('settings.privacy.title')}
+          />
+          <LinkRow
+            routeName="About"
+            icon="information-circle"
+            iconColor="onSurfaceVariant"
+            title={t('settings.about.title')}
+          />
+        </RowGroup>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -225,11 +225,11 @@ describe('Weight', () => {
     expect(screen.queryByRole('button', { name: /^90.0 kg/ })).toBeNull();
   });
 
-  test('mounts 10 rows for 1,000 entries', async () => {
+  test('mounts 4 rows for 1,000 entries', async () => {
     const weightSamples = listRecentDates(1000).map((date) => ({ time: `${date}T07:00`, kg: 80 }));
 
     await openHealthTab({ weightSamples }, 'open-weight');
 
-    expect(screen.getAllByTestId('weight-entry')).toHaveLength(10);
+    expect(screen.getAllByTestId('weight-entry')).toHaveLength(4);
   });
 });
