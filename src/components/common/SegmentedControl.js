@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { addOpacity, radii, sizes, spacing } from '../../constants/theme';
 import { useStyles, useTheme } from '../../context/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -9,6 +10,8 @@ export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const indicatorColor = isDark ? addOpacity(colors.onSurfaceVariant, 0.22) : colors.surface;
+  // Equal widths would wrap the longest label on a narrow screen.
+  const flexBasis = useIsNarrowScreen() ? 'auto' : 0;
 
   return (
     <View role="tablist" style={styles.track}>
@@ -22,7 +25,7 @@ export default function SegmentedControl({ options, value, onChange }) {
             aria-selected={isSelected}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
           >
             {isSelected && <View style={[styles.indicator, { backgroundColor: indicatorColor }]} />}
             <AppText
@@ -48,8 +51,10 @@ const createStyles = (colors) =>
       backgroundColor: addOpacity(colors.onSurfaceVariant, 0.08),
     },
     segment: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       justifyContent: 'center',
+      minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
       padding: spacing.xs,
     },
