@@ -6,12 +6,17 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+// Equal widths would wrap the longest label on a narrow screen. A single word cannot wrap.
+function getSegmentFlex(label, isNarrowScreen) {
+  if (!isNarrowScreen) return { flex: 1 };
+  return { flexGrow: 1, flexShrink: label.includes(' ') ? 1 : 0 };
+}
+
 export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const indicatorColor = isDark ? addOpacity(colors.onSurfaceVariant, 0.22) : colors.surface;
-  // Equal widths would wrap the longest label on a narrow screen.
-  const flexBasis = useIsNarrowScreen() ? 'auto' : 0;
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <View role="tablist" style={styles.track}>
@@ -25,7 +30,7 @@ export default function SegmentedControl({ options, value, onChange }) {
             aria-selected={isSelected}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { flexBasis }]}
+            style={[styles.segment, getSegmentFlex(option.label, isNarrowScreen)]}
           >
             {isSelected && <View style={[styles.indicator, { backgroundColor: indicatorColor }]} />}
             <AppText
@@ -51,8 +56,6 @@ const createStyles = (colors) =>
       backgroundColor: addOpacity(colors.onSurfaceVariant, 0.08),
     },
     segment: {
-      flexGrow: 1,
-      flexShrink: 1,
       justifyContent: 'center',
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
