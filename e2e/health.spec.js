@@ -70,7 +70,7 @@ test('the second tap of a double tap on Save does not open another sheet', async
   page,
   preview,
 }) => {
-  await preview.openScenario({ name: 'returning-user', settings: { language: 'en' } });
+  await preview.openScenario({ settings: { language: 'en' } });
   for (const testID of ['tab-health', 'open-weight', 'weight-add']) {
     await page.getByTestId(testID).click();
   }
