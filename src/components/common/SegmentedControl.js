@@ -7,9 +7,10 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 // Equal widths would wrap the longest label on a narrow screen. A single word cannot wrap.
-function getSegmentFlex(label, isNarrowScreen) {
+function getSegmentLayout(label, isNarrowScreen) {
   if (!isNarrowScreen) return { flex: 1 };
-  return { flexGrow: 1, flexShrink: label.includes(' ') ? 1 : 0 };
+  if (label.includes(' ')) return { flexGrow: 1, flexShrink: 1 };
+  return { flexGrow: 1, paddingHorizontal: spacing.sm };
 }
 
 export default function SegmentedControl({ options, value, onChange }) {
@@ -30,7 +31,7 @@ export default function SegmentedControl({ options, value, onChange }) {
             aria-selected={isSelected}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, getSegmentFlex(option.label, isNarrowScreen)]}
+            style={[styles.segment, getSegmentLayout(option.label, isNarrowScreen)]}
           >
             {isSelected && <View style={[styles.indicator, { backgroundColor: indicatorColor }]} />}
             <AppText
