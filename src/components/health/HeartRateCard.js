@@ -8,11 +8,8 @@ import { useHeartRateDays } from '../../hooks/useHealth';
 import LineChart from '../charts/LineChart';
 import { Chip } from '../common';
 import ChartReadout from './ChartReadout';
-import DayCountControl from './DayCountControl';
+import DailyMetricCard from './DailyMetricCard';
 import EmptyPeriodState from './EmptyPeriodState';
-import MetricCard from './MetricCard';
-import MetricContent from './MetricContent';
-import NoSamplesState from './NoSamplesState';
 
 const DAY_COUNTS = [7, 30, 90];
 const MIN_AXIS_SPAN_BPM = 12;
@@ -60,27 +57,16 @@ function HeartRateChart({ days }) {
 
 export default function HeartRateCard() {
   const query = useHeartRateDays();
-  const [dayCount, setDayCount] = useState(30);
 
   return (
-    <MetricCard metric="heartRate" testID="heart-rate-card">
-      <MetricContent metric="heartRate" query={query}>
-        {(days) =>
-          days.some(hasHeartRate) ? (
-            <>
-              <DayCountControl
-                dayCounts={DAY_COUNTS}
-                value={dayCount}
-                onChange={setDayCount}
-                testID="heart-rate-period"
-              />
-              <HeartRateChart key={dayCount} days={days.slice(-dayCount)} />
-            </>
-          ) : (
-            <NoSamplesState metric="heartRate" />
-          )
-        }
-      </MetricContent>
-    </MetricCard>
+    <DailyMetricCard
+      metric="heartRate"
+      query={query}
+      hasValue={hasHeartRate}
+      dayCounts={DAY_COUNTS}
+      initialDayCount={30}
+      Chart={HeartRateChart}
+      testIDPrefix="heart-rate"
+    />
   );
 }

@@ -1,38 +1,21 @@
-// Sleep per night over a week or a month.
-import { useState } from 'react';
+// Sleep per night over 7 or 30 days.
 import { isRecordedNight } from '../../domain/health/sleep';
 import { useSleepNights } from '../../hooks/useHealth';
-import DayCountControl from './DayCountControl';
-import MetricCard from './MetricCard';
-import MetricContent from './MetricContent';
-import NoSamplesState from './NoSamplesState';
+import DailyMetricCard from './DailyMetricCard';
 import SleepChart from './SleepChart';
-
-const NIGHT_COUNTS = [7, 30];
 
 export default function SleepCard() {
   const query = useSleepNights();
-  const [nightCount, setNightCount] = useState(7);
 
   return (
-    <MetricCard metric="sleep" testID="sleep-card">
-      <MetricContent metric="sleep" query={query}>
-        {(nights) =>
-          nights.some(isRecordedNight) ? (
-            <>
-              <DayCountControl
-                dayCounts={NIGHT_COUNTS}
-                value={nightCount}
-                onChange={setNightCount}
-                testID="sleep-period"
-              />
-              <SleepChart key={nightCount} nights={nights.slice(-nightCount)} />
-            </>
-          ) : (
-            <NoSamplesState metric="sleep" />
-          )
-        }
-      </MetricContent>
-    </MetricCard>
+    <DailyMetricCard
+      metric="sleep"
+      query={query}
+      hasValue={isRecordedNight}
+      dayCounts={[7, 30]}
+      initialDayCount={7}
+      Chart={SleepChart}
+      testIDPrefix="sleep"
+    />
   );
 }

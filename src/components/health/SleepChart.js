@@ -53,7 +53,7 @@ function NightReadout({ night }) {
   );
 }
 
-export default function SleepChart({ nights }) {
+export default function SleepChart({ days: nights }) {
   const { t, formatDayMonth, formatDigits, formatWeekday } = useLocale();
   const [selectedIndex, setSelectedIndex] = useState(null);
   const weekdayWidth = useIsNarrowScreen() ? 'narrow' : 'abbreviated';
