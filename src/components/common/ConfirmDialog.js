@@ -25,7 +25,7 @@ export default function ConfirmDialog({
 }) {
   const { t } = useLocale();
   const isNarrowScreen = useIsNarrowScreen();
-  const guardProps = useDoubleTapGuard(isDestructive);
+  const guardProps = useDoubleTapGuard();
 
   return (
     <ModalLayer label={title} onClose={onCancel} style={styles.layer}>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressGuardedButton } from '../../../../test/pressGuardedButton';
 import { createTestDevice } from '../../../../test/createTestDevice';
 import {
   dismissCelebrations,
@@ -70,7 +71,7 @@ describe('Badges', () => {
       'count-earlier-history',
     );
 
-    await pressTestId('dialog-confirm');
+    await pressGuardedButton('Count history');
 
     expect(screen.getByText('3 new badges')).toBeVisible();
   });

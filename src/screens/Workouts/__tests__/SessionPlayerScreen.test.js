@@ -47,7 +47,7 @@ test('quitting saves the repetition step that was marked done', async () => {
   await pressGuardedButton('Done');
 
   await pressControl('Quit workout');
-  await pressControl('Save and finish');
+  await pressGuardedButton('Save and finish');
 
   expect(screen.getByTestId('session-summary')).toHaveTextContent(/Every move counts.*1 of 2/);
 });

@@ -42,7 +42,7 @@ describe('plans', () => {
 
     await pressTestId('plan-ramadan-male');
     await pressControl('Start plan');
-    await pressControl('Switch to this plan');
+    await pressGuardedButton('Switch to this plan');
 
     expect(screen.getByText('0 of 12 workouts done')).toBeVisible();
   });
